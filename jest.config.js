@@ -1,0 +1,17 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@dr.pogodin',
+  'dom[^/]*',
+  'entities',
+  'htmlparser2',
+  'p-limit',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
