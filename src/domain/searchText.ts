@@ -1,0 +1,24 @@
+const INVISIBLE_CHARACTERS = /[\0\p{Default_Ignorable_Code_Point}]/gu;
+
+/** Folds case, character width and typographic punctuation, so that equivalent texts compare equal. */
+export function normalizeSearchText(text: string): string {
+  return (
+    text
+      .replace(INVISIBLE_CHARACTERS, '')
+      .normalize('NFKC')
+      // Lower case would keep "ß" apart from "ss" and a final sigma apart from a medial one.
+      .toUpperCase()
+      .replace(/İ/g, 'I')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/〜/g, '~')
+  );
+}
+
+/** Splits a query into normalised terms, without the "@" that precedes a handle. */
+export function parseSearchTerms(query: string): string[] {
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .map(term => term.replace(/^@/, ''))
+    .filter(term => term !== '');
+}
