@@ -34,7 +34,8 @@ const ICON_BARREL = {
   message: 'The barrel adds 1.6 MB of bytecode. Import lucide-react-native/icons/<name>.',
 };
 const REACT_PACKAGES = {
-  group: ['react', 'react-native*', '@react-*/*', '@tanstack/*'],
+  // react-native-uuid is plain JavaScript.
+  group: ['react', 'react-native*', '!react-native-uuid', '@react-*/*', '@tanstack/*'],
   message: 'This layer must not depend on React or React Native.',
 };
 

@@ -1,0 +1,72 @@
+import { getMediaByPostId } from './mediaItems';
+import { POST_SUMMARY_COLUMNS, POST_TEXT, type PostSummaryRow, toPostSummary } from './postRows';
+import { PAGE_SIZE } from './sql';
+import type { PostSummary } from '../domain/post';
+import type { SqlExecutor, SqlValue } from '../services/database';
+
+/** More characters than three lines hold on a tablet. */
+const PREVIEW_LENGTH = 400;
+
+/** The conditions combine with AND. */
+export interface PostFilter {
+  isFavourite?: boolean;
+  authorId?: string;
+  groupId?: string;
+  /** Matches posts with a stored image, video or thumbnail. */
+  hasMedia?: boolean;
+  /** Terms from `parseSearchTerms`. */
+  searchTerms?: string[];
+}
+
+function buildWhereClause(filter: PostFilter, beforeSequence: number | null) {
+  const conditions: string[] = [];
+  const parameters: SqlValue[] = [];
+  const addCondition = (condition: string, ...values: SqlValue[]) => {
+    conditions.push(condition);
+    parameters.push(...values);
+  };
+
+  if (beforeSequence !== null) {
+    addCondition('sequence < CAST(? AS INTEGER)', beforeSequence);
+  }
+  if (filter.isFavourite) {
+    addCondition('is_favourite = 1');
+  }
+  if (filter.authorId !== undefined) {
+    addCondition('author_id = ?', filter.authorId);
+  }
+  if (filter.groupId !== undefined) {
+    addCondition(
+      'id IN (SELECT post_id FROM group_memberships WHERE group_id = ?)',
+      filter.groupId,
+    );
+  }
+  for (const term of filter.searchTerms ?? []) {
+    addCondition('instr(search_text, ?) > 0', term);
+  }
+  if (filter.hasMedia) {
+    addCondition(
+      'EXISTS (SELECT 1 FROM media WHERE post_id = posts.id AND bytes + thumbnail_bytes > 0)',
+    );
+  }
+  return { sql: conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '', parameters };
+}
+
+/** Returns one page, newest saved first. `beforeSequence` is the last row's `sequence`, or null. */
+export async function listPosts(
+  executor: SqlExecutor,
+  filter: PostFilter,
+  beforeSequence: number | null,
+): Promise<PostSummary[]> {
+  const whereClause = buildWhereClause(filter, beforeSequence);
+  const rows = await executor.execute<PostSummaryRow>(
+    `SELECT ${POST_SUMMARY_COLUMNS}, substr(${POST_TEXT}, 1, ${PREVIEW_LENGTH}) AS text
+     FROM posts ${whereClause.sql} ORDER BY sequence DESC LIMIT ${PAGE_SIZE}`,
+    whereClause.parameters,
+  );
+  const mediaByPostId = await getMediaByPostId(
+    executor,
+    rows.map(row => row.id),
+  );
+  return rows.map(row => toPostSummary(row, mediaByPostId.get(row.id)));
+}
