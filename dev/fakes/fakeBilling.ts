@@ -1,5 +1,5 @@
-import type { Billing, BillingResult } from '../../src/services/billing';
 import { delay } from './delay';
+import type { Billing, BillingResult } from '../../src/services/billing';
 
 export const FAKE_PRICE = '$4.99';
 export const FAKE_RECEIPT_ID = 'fake-receipt-1';
