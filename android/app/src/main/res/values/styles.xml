@@ -1,9 +1,26 @@
-<resources>
+<?xml version="1.0" encoding="utf-8"?>
+<resources xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="colorAccent">@color/primary</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
+    </style>
+
+    <!-- Android 12 and later draw the launcher icon on windowSplashScreenBackground instead. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:statusBarColor">@color/background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/background</item>
+    </style>
+
+    <!-- The React root draws the scrim and the card. -->
+    <style name="ShareTheme" parent="AppTheme">
+        <item name="android:windowAnimationStyle">@null</item>
+        <item name="android:windowBackground">@android:color/transparent</item>
+        <item name="android:windowIsTranslucent">true</item>
+        <item name="android:windowLightStatusBar">false</item>
     </style>
 
 </resources>
