@@ -5,9 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Stillpost</title>
     <link rel="icon" href="./icon.svg" />
+    <link rel="stylesheet" href="./phone/phone.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><div class="loading">Preparing the preview…</div></div>
     <script type="module" src="./phone/main.tsx"></script>
   </body>
 </html>

@@ -3,7 +3,7 @@ import { LIBRARY_POSTS } from './libraryPosts';
 import type { SamplePost } from './samplePost';
 import { UNSAVED_POSTS } from './unsavedPosts';
 
-const SAMPLE_POSTS = [LIBRARY_POSTS, UNSAVED_POSTS, FAILING_POSTS].flatMap<SamplePost>(
+export const SAMPLE_POSTS = [LIBRARY_POSTS, UNSAVED_POSTS, FAILING_POSTS].flatMap<SamplePost>(
   Object.values,
 );
 

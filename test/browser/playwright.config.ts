@@ -18,6 +18,8 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: VIEWPORT,
+    // Halves a test's start-up. The preview's state is localStorage and IndexedDB, which are cleared.
+    reuseContext: true,
     locale: 'en-GB',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',
@@ -28,6 +30,9 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--no-first-run',
+        '--font-render-hinting=none',
+        // No other host resolves, so a stray request fails before it leaves the machine.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },
   },

@@ -91,6 +91,12 @@ select,
   font-weight: 500;
 }
 
+select {
+  width: 150px;
+  border-right: 10px solid transparent;
+  padding-right: 0;
+}
+
 button.primary,
 .chips button[aria-pressed='true'] {
   background: var(--primary);

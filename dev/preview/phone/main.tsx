@@ -6,7 +6,6 @@ import { loadStorage } from './loadStorage';
 import { Phone } from './Phone';
 import { createPhoneControls } from './phoneControls';
 import { createFakeDevice } from '../../fakes/fakeDevice';
-import './phone.css';
 
 async function startPhone() {
   const device = createFakeDevice();

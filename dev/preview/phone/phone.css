@@ -9,6 +9,19 @@ body {
   scrollbar-width: none;
 }
 
+/* Phones draw no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+.loading {
+  display: grid;
+  place-content: center;
+  height: 100%;
+  color: var(--on-surface-variant);
+}
+
 .layer {
   position: fixed;
   inset: 0;

@@ -1,4 +1,10 @@
-import { test as baseTest, expect } from '@playwright/test';
+import {
+  test as baseTest,
+  type ConsoleMessage,
+  expect,
+  type Request,
+  type WebError,
+} from '@playwright/test';
 
 import { PhoneDriver } from './PhoneDriver';
 
@@ -11,7 +17,8 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  expectedConsoleMessages: async ({ context: _context }, provide) => provide([]),
+  // Playwright requires a destructuring pattern as the first parameter.
+  expectedConsoleMessages: async ({ page: _page }, provide) => provide([]),
 
   phone: async ({ page, expectedConsoleMessages }, provide) =>
     provide(new PhoneDriver(page, expectedConsoleMessages)),
@@ -19,15 +26,17 @@ export const test = baseTest.extend<Fixtures>({
   consoleGuard: [
     async ({ context, expectedConsoleMessages }, provide) => {
       const messages: string[] = [];
-      context.on('weberror', webError => messages.push(String(webError.error().stack)));
-      context.on('console', message => {
+      const recordError = (webError: WebError) => messages.push(String(webError.error().stack));
+      const recordMessage = (message: ConsoleMessage) => {
         if (['error', 'warning'].includes(message.type())) {
           messages.push(message.text());
         }
-      });
+      };
+      context.on('weberror', recordError).on('console', recordMessage);
 
       await provide();
 
+      context.off('weberror', recordError).off('console', recordMessage);
       const unexpectedMessages = messages.filter(
         message => !expectedConsoleMessages.some(pattern => pattern.test(message)),
       );
@@ -38,17 +47,14 @@ export const test = baseTest.extend<Fixtures>({
 
   networkGuard: [
     async ({ context, baseURL }, provide) => {
-      const externalUrls: string[] = [];
-      await context.route(
-        url => url.origin !== baseURL,
-        route => {
-          externalUrls.push(route.request().url());
-          return route.abort();
-        },
-      );
+      const urls: string[] = [];
+      const recordRequest = (request: Request) => urls.push(request.url());
+      context.on('request', recordRequest);
 
       await provide();
 
+      context.off('request', recordRequest);
+      const externalUrls = urls.filter(url => new URL(url).origin !== baseURL);
       expect(externalUrls, `requests outside ${baseURL}`).toEqual([]);
     },
     { auto: true },
