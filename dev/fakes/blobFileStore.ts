@@ -1,4 +1,5 @@
-import { type FakeDevice, type PausePoint, waitWhilePaused } from './fakeDevice';
+import { delay } from './delay';
+import { type FakeDevice, isPaused, type PausePoint, waitWhilePaused } from './fakeDevice';
 import { receiveChunk } from './fakeNetwork';
 import { loadSampleBlob } from './sampleBlobs';
 import { BYTES_PER_MB } from '../../src/domain/limits';
@@ -10,6 +11,8 @@ const FREE_BYTES = { normal: 18_200 * BYTES_PER_MB, low: 400 * BYTES_PER_MB, ful
 const CHUNK_COUNT = 10;
 /** The chunk before which a download pauses or fails. */
 const INTERRUPTED_CHUNK = 5;
+/** The pipeline throttles progress, so a paused download repeats its last report after this long. */
+const PROGRESS_REPEAT_DELAY_MS = 150;
 /** Image and video views fail to decode it, as they do a missing file. */
 const MISSING_FILE = new Blob([]);
 
@@ -35,10 +38,19 @@ export function createBlobFileStore(
       sample.fileName,
       sample.fileName.endsWith('.mp4') ? 'videoDownload' : 'imageDownload',
     ];
-    onProgress({ receivedBytes: 0, announcedBytes });
+    const reportProgress = (chunkCount: number) =>
+      onProgress({
+        receivedBytes: Math.round((announcedBytes * chunkCount) / CHUNK_COUNT),
+        announcedBytes,
+      });
+    reportProgress(0);
 
     for (let chunk = 1; chunk <= CHUNK_COUNT; chunk++) {
       const isInterruptedChunk = chunk === INTERRUPTED_CHUNK;
+      if (isInterruptedChunk && isPaused(device, pausePoints)) {
+        await delay(PROGRESS_REPEAT_DELAY_MS);
+        reportProgress(chunk - 1);
+      }
       await receiveChunk(device, signal, isInterruptedChunk ? pausePoints : []);
       if (isInterruptedChunk && sample.fault === 'connectionLost') {
         throw new SaveError('Offline', `The connection was lost while downloading ${url}`);
@@ -46,8 +58,7 @@ export function createBlobFileStore(
       if (device.state.diskSpace === 'full') {
         throw new SaveError('DiskFull', `Cannot write ${fileName}: diskSpace is "full"`);
       }
-      const receivedBytes = Math.round((announcedBytes * chunk) / CHUNK_COUNT);
-      onProgress({ receivedBytes, announcedBytes });
+      reportProgress(chunk);
     }
 
     files.set(fileName, blob);
