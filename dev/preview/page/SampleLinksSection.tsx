@@ -16,7 +16,17 @@ export function SampleLinksSection({ device, onShare }: SampleLinksSectionProps)
 
   return (
     <Section icon={Link} title="Sample links">
-      <p className="hint">Copy one and tap + in the app, or share it from another app.</p>
+      <p className="hint">Pick one below. Copy it and tap + in the app, or share it.</p>
+      <div className="selected-link">
+        <output aria-label="Selected link">{selectedLink.url}</output>
+        <div className="button-row">
+          <CopyButton device={device} label="Copy link" text={selectedLink.url} />
+          <button onClick={() => onShare(selectedLink.url)}>Share</button>
+          {selectedLink.fullText && (
+            <CopyButton device={device} label="Copy full text" text={selectedLink.fullText} />
+          )}
+        </div>
+      </div>
       {Object.entries(LINK_GROUPS).map(([title, links]) => (
         <fieldset key={title} className="chips">
           <legend>{title}</legend>
@@ -31,16 +41,6 @@ export function SampleLinksSection({ device, onShare }: SampleLinksSectionProps)
           ))}
         </fieldset>
       ))}
-      <div className="selected-link">
-        <output aria-label="Selected link">{selectedLink.url}</output>
-        <div className="button-grid">
-          <CopyButton device={device} label="Copy link" text={selectedLink.url} />
-          <button onClick={() => onShare(selectedLink.url)}>Share to Stillpost</button>
-          {selectedLink.fullText && (
-            <CopyButton device={device} label="Copy full text" text={selectedLink.fullText} />
-          )}
-        </div>
-      </div>
     </Section>
   );
 }

@@ -126,6 +126,14 @@ button:disabled {
   grid-column: 1 / -1;
 }
 
+.button-row {
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: 6px;
+  white-space: nowrap;
+}
+
 .chips {
   display: flex;
   flex-wrap: wrap;
@@ -143,9 +151,10 @@ button:disabled {
 .selected-link {
   display: grid;
   gap: 10px;
-  margin-top: auto;
-  padding-top: 12px;
-  border-top: 1px solid var(--outline);
+  padding: 10px 12px 12px;
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--background);
   overflow-wrap: anywhere;
 }
 
