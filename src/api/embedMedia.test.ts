@@ -104,6 +104,7 @@ describe('the media of an embed post', () => {
     ['an item has an unknown type', { mediaDetails: [buildEmbedPhoto('a'), { type: 'model3d' }] }],
     ['an item has no URL', { mediaDetails: [buildEmbedPhoto('a', { media_url_https: null })] }],
     ['mediaDetails is not an array', { mediaDetails: { first: buildEmbedPhoto('a') } }],
+    ['there are 1,000 items', { mediaDetails: Array(1_000).fill(buildEmbedPhoto('a')) }],
     ['only entities lists media', { entities: { media: [{ url: 'https://t.co/m' }] } }],
     ['only photos lists media', { photos: [{ url: 'https://pbs.twimg.com/media/a.jpg' }] }],
     ['only video lists media', { video: { variants: [] } }],

@@ -5,6 +5,8 @@ import type { MediaRecord, VideoVariant } from '../domain/postRecord';
 
 /** Stands in for missing dimensions, which only determine the layout. */
 const DEFAULT_DIMENSIONS = { width: 1280, height: 720 };
+/** Well above X's four attachments and six carousel items. It bounds the downloads of one save. */
+const MAX_MEDIA_COUNT = 20;
 const RESOLUTION_SEGMENT = /\/([1-9]\d{0,4})x([1-9]\d{0,4})\//;
 
 const PositiveIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
@@ -31,11 +33,13 @@ const MediaDetailSchema = v.object({
   ),
 });
 
+const MediaDetailsSchema = v.pipe(v.array(MediaDetailSchema), v.maxLength(MAX_MEDIA_COUNT));
+
 /** An advertisement-style post has its media in a JSON string inside the card. */
 const UnifiedCardMediaSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ media_entities: v.nullish(v.record(v.string(), MediaDetailSchema), {}) }),
+  v.object({ media_entities: v.nullish(v.record(v.string(), v.unknown()), {}) }),
   v.transform(card => Object.values(card.media_entities)),
 );
 
@@ -43,12 +47,12 @@ type MediaDetail = v.InferOutput<typeof MediaDetailSchema>;
 
 /** Returns null unless every item of `mediaDetails` is valid, so that none is dropped unnoticed. */
 export function parseMediaDetails(mediaDetails: unknown): MediaRecord[] | null {
-  return v.parse(nullIfInvalid(v.array(MediaDetailSchema)), mediaDetails)?.map(toMedia) ?? null;
+  return v.parse(nullIfInvalid(MediaDetailsSchema), mediaDetails)?.map(toMedia) ?? null;
 }
 
 /** Returns null unless `cardJson` and all of its media are valid. */
 export function parseUnifiedCardMedia(cardJson: string): MediaRecord[] | null {
-  return v.parse(nullIfInvalid(UnifiedCardMediaSchema), cardJson)?.map(toMedia) ?? null;
+  return parseMediaDetails(v.parse(nullIfInvalid(UnifiedCardMediaSchema), cardJson));
 }
 
 function toMedia(detail: MediaDetail): MediaRecord {

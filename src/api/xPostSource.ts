@@ -1,6 +1,7 @@
 import { buildEmbedUrl, parseEmbedResponse } from './embedEndpoint';
 import { buildOEmbedUrl, parseOEmbedResponse } from './oEmbedEndpoint';
 import { USER_AGENT } from '../domain/appVersion';
+import { runUntilCancelled } from '../domain/cancellation';
 import { FETCH_TIMEOUT_MS } from '../domain/limits';
 import { SaveError } from '../domain/saveError';
 import type { HttpClient, HttpResponse } from '../services/httpClient';
@@ -29,36 +30,21 @@ async function getBeforeDeadline(
   deadlineMs: number,
   signal?: AbortSignal,
 ): Promise<HttpResponse> {
-  const createCancelledError = () => new SaveError('Cancelled', `GET ${url} was cancelled`);
-  const createTimeoutError = () => new SaveError('Timeout', `GET ${url} exceeded the deadline`);
-  const timeoutMs = deadlineMs - Date.now();
-  if (signal?.aborted) {
-    throw createCancelledError();
-  }
-  if (timeoutMs <= 0) {
-    throw createTimeoutError();
-  }
-
-  let removeListeners = () => {};
-  const interruption = new Promise<never>((_resolve, reject) => {
-    const onAbort = () => reject(createCancelledError());
-    const timer = setTimeout(() => reject(createTimeoutError()), timeoutMs);
-    signal?.addEventListener('abort', onAbort);
-    removeListeners = () => {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', onAbort);
-    };
+  // A native timeout of 0 means no timeout.
+  const timeoutMs = Math.max(deadlineMs - Date.now(), 1);
+  const options = { headers: { 'User-Agent': USER_AGENT }, timeoutMs, signal };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    const error = new SaveError('Timeout', `GET ${url} exceeded timeoutMs ${timeoutMs}`);
+    timer = setTimeout(() => reject(error), timeoutMs);
   });
 
   try {
-    const headers = { 'User-Agent': USER_AGENT };
-    return await Promise.race([
-      interruption,
-      httpClient.getText(url, { headers, timeoutMs, signal }),
-    ]);
+    const response = runUntilCancelled(() => httpClient.getText(url, options), signal);
+    return await Promise.race([response, timeout]);
   } catch (error) {
     throw error instanceof SaveError ? error : new SaveError('Offline', `GET ${url}: ${error}`);
   } finally {
-    removeListeners();
+    clearTimeout(timer);
   }
 }

@@ -6,6 +6,14 @@ const PENDING_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 /** The `expires_at` of a row whose file may be deleted. No change of the clock can revive it. */
 const EXPIRED = 0;
 
+/** A commit was refused because garbage collection has expired a file that it refers to. */
+export class ExpiredFileError extends Error {
+  constructor(expectedCount: number, foundCount: number) {
+    super(`Expected ${expectedCount} unexpired pending files, found ${foundCount}`);
+    this.name = 'ExpiredFileError';
+  }
+}
+
 async function selectFileNames(executor: SqlExecutor, condition: string, parameters?: string[]) {
   const rows = await executor.execute<{ file_name: string }>(
     `SELECT file_name FROM pending_files WHERE ${condition}`,
@@ -46,9 +54,7 @@ export async function commitPendingFiles(
     fileNames,
   );
   if (liveFileNames.length !== fileNames.length) {
-    throw new Error(
-      `Expected ${fileNames.length} unexpired pending files, found ${liveFileNames.length}`,
-    );
+    throw new ExpiredFileError(fileNames.length, liveFileNames.length);
   }
   await deletePendingFileRows(transaction, fileNames);
 }
@@ -56,6 +62,17 @@ export async function commitPendingFiles(
 /** Returns those of `fileNames` that are in the journal. */
 export function filterPendingFiles(executor: SqlExecutor, fileNames: string[]): Promise<string[]> {
   return selectFileNames(executor, `file_name IN (${createPlaceholders(fileNames)})`, fileNames);
+}
+
+export async function expirePendingFiles(
+  executor: SqlExecutor,
+  fileNames: string[],
+): Promise<void> {
+  await executor.execute(
+    `UPDATE pending_files SET expires_at = ${EXPIRED}
+     WHERE file_name IN (${createPlaceholders(fileNames)})`,
+    fileNames,
+  );
 }
 
 export async function expireOverdueFiles(executor: SqlExecutor): Promise<void> {

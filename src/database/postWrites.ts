@@ -53,6 +53,9 @@ export async function completeTextOnlyPost(
   await insertMediaItems(transaction, post.id, content.media);
   await refreshSearchText(transaction, post.id);
   await deleteUnusedAuthors(transaction, [post.author.id]);
+  if (post.author.iconFileName !== null) {
+    await deleteUnusedIcons(transaction, [post.author.iconFileName]);
+  }
 }
 
 /** Deletes at most `BATCH_SIZE` posts with their unused authors and icons, and journals the files. */

@@ -7,7 +7,7 @@ export interface PostRecord {
   text: string;
   /** True when `text` is only the opening of a longer post. */
   isTruncated: boolean;
-  /** True when the record came from oEmbed, which has no icon, media, quote or poll. */
+  /** True when the source did not give the post's media, as oEmbed never does. `media` is empty. */
   isTextOnly: boolean;
   /** ISO 8601, UTC. */
   postedAt: string;

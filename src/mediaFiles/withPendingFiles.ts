@@ -1,5 +1,10 @@
-import { deletePendingFiles } from './garbageCollection';
-import { filterPendingFiles, insertPendingFile } from '../database/pendingFiles';
+import { collectGarbage, deletePendingFiles } from './garbageCollection';
+import {
+  ExpiredFileError,
+  expirePendingFiles,
+  filterPendingFiles,
+  insertPendingFile,
+} from '../database/pendingFiles';
 import type { StorageServices } from '../services/services';
 import { createId } from '../utils/createId';
 
@@ -10,6 +15,8 @@ export type ReserveFileName = (extension: 'jpg' | 'mp4') => Promise<string>;
 async function deleteUncommittedFiles(services: StorageServices, fileNames: string[]) {
   try {
     await deletePendingFiles(services, await filterPendingFiles(services.database, fileNames));
+    // The row of a file that could not be unlinked is left to garbage collection.
+    await expirePendingFiles(services.database, fileNames);
   } catch (error) {
     console.warn('Uncommitted files remain until their pending_files rows expire', error);
   }
@@ -28,7 +35,16 @@ export async function withPendingFiles<Result>(
       await insertPendingFile(services.database, fileName);
       return fileName;
     });
+  } catch (error) {
+    if (error instanceof ExpiredFileError) {
+      // A download can write its file after garbage collection has removed the journal row.
+      await deletePendingFiles(services, fileNames);
+    }
+    throw error;
   } finally {
-    await deleteUncommittedFiles(services, fileNames);
+    if (fileNames.length > 0) {
+      await deleteUncommittedFiles(services, fileNames);
+      await collectGarbage(services);
+    }
   }
 }

@@ -1,4 +1,5 @@
-import { createChildController, throwIfCancelled } from './cancellation';
+import { createChildController } from './abortControllers';
+import { throwIfCancelled } from '../domain/cancellation';
 import { DOWNLOAD_IDLE_TIMEOUT_MS } from '../domain/limits';
 import { SaveError } from '../domain/saveError';
 import type { ReserveFileName } from '../mediaFiles/withPendingFiles';
@@ -66,8 +67,8 @@ export async function downloadFile(
   if (!MEDIA_URL_PATTERN.test(url)) {
     throw new SaveError('MediaUnavailable', `url must be HTTPS on twimg.com, received ${url}`);
   }
-  const fileName = await reserveFileName(request.extension);
   throwIfCancelled(signal);
+  const fileName = await reserveFileName(request.extension);
 
   const controller = createChildController(signal);
   let isTooLarge = false;
@@ -91,6 +92,8 @@ export async function downloadFile(
     validateResponse(request, response);
     return { url, fileName, bytes: response.storedBytes };
   } catch (error) {
+    // The next download needs the space. If this fails, the file is deleted when the save ends.
+    await Promise.allSettled([fileStore.deleteFile(fileName)]);
     throw isTooLarge ? createSizeError(request) : error;
   }
 }

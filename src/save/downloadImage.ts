@@ -46,7 +46,7 @@ export async function downloadImage(
   throw new SaveError('MediaUnavailable', `No URL was found on the server: [${urls.join(', ')}]`);
 }
 
-/** For an icon or a thumbnail: null when the server has none. A connection failure still rejects. */
+/** For an icon or a thumbnail: null when the server has no usable one. A connection failure still rejects. */
 export async function downloadOptionalImage(
   context: DownloadContext,
   urls: string[],
@@ -54,7 +54,7 @@ export async function downloadOptionalImage(
   try {
     return await downloadImage(context, urls);
   } catch (error) {
-    if (hasErrorKind(error, 'MediaUnavailable')) {
+    if (hasErrorKind(error, 'MediaUnavailable') || hasErrorKind(error, 'FileTooLarge')) {
       return null;
     }
     throw error;

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { createChildController, throwIfCancelled, waitForAllOrAbort } from './cancellation';
+import { createChildController, waitForAllOrAbort } from './abortControllers';
 import { createMediaItem } from './createMediaItem';
 import { downloadImage, downloadOptionalImage } from './downloadImage';
 import { downloadVideos } from './downloadVideos';
@@ -69,7 +69,6 @@ export async function downloadPostContent(
   );
 
   await waitForAllOrAbort([iconTask, ...pictureTasks, videosTask], controller);
-  throwIfCancelled(options.signal);
 
   const pictures = await Promise.all(pictureTasks);
   const videoResults = await videosTask;

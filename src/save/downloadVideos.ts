@@ -1,7 +1,7 @@
-import { throwIfCancelled } from './cancellation';
 import { type DownloadContext, type DownloadedFile, downloadFile } from './downloadFile';
 import type { ChooseVideoVariant, VideoProgress } from './saveOptions';
 import { getVideoByteLimit, selectVideoVariant, type VideoSelection } from './videoSelection';
+import { runUntilCancelled } from '../domain/cancellation';
 import type { VideoSkipReason } from '../domain/post';
 import type { VideoVariant } from '../domain/postRecord';
 import { hasErrorKind, SaveError, toSaveError } from '../domain/saveError';
@@ -12,6 +12,7 @@ export type VideoResult = { file: DownloadedFile } | { skipReason: VideoSkipReas
 
 export interface VideoSource {
   variants: VideoVariant[];
+  isGif: boolean;
   durationMs: number | null;
   /** Called only when the video needs a prompt. */
   getThumbnailFileName: () => Promise<string | null>;
@@ -32,26 +33,23 @@ async function selectVariants(
 ): Promise<VideoSelection[]> {
   const selections: VideoSelection[] = [];
   let selectedBytes = 0;
-  for (const [videoIndex, { variants, durationMs, getThumbnailFileName }] of videos.entries()) {
+  for (const [videoIndex, video] of videos.entries()) {
+    const { variants, isGif, durationMs } = video;
     const selection = await selectVideoVariant({
       variants,
+      isGif,
       freeBytes: (await context.fileStore.getFreeBytes()) - selectedBytes,
       autoVideoLimitMb,
       isRetry,
       promptForVariant: async prompt => {
-        const thumbnailFileName = await getThumbnailFileName();
-        throwIfCancelled(context.signal);
-        const videoCount = videos.length;
-        return chooseVideoVariant({
-          ...prompt,
-          videoIndex,
-          videoCount,
-          durationMs,
-          thumbnailFileName,
-        });
+        const thumbnailFileName = await video.getThumbnailFileName();
+        const details = { videoIndex, videoCount: videos.length, durationMs, thumbnailFileName };
+        return runUntilCancelled(
+          () => chooseVideoVariant({ ...prompt, ...details }),
+          context.signal,
+        );
       },
     });
-    throwIfCancelled(context.signal);
     selectedBytes += 'variant' in selection ? (selection.variant.estimatedBytes ?? 0) : 0;
     selections.push(selection);
   }
@@ -85,7 +83,7 @@ async function downloadVariant(
       return { skipReason: limit.skipReason };
     }
     const { kind, message } = toSaveError(error);
-    throw new SaveError(kind, message, { isVideoFailure: true });
+    throw new SaveError(kind, message, { isVideoFailure: kind !== 'Cancelled' });
   }
 }
 

@@ -4,6 +4,7 @@ import { assertNotDuplicate, assertOnline } from './saveChecks';
 import type { SaveOptions } from './saveOptions';
 import { findPost, getPost } from '../database/postReads';
 import { completeTextOnlyPost } from '../database/postWrites';
+import { throwIfCancelled } from '../domain/cancellation';
 import type { Post } from '../domain/post';
 import { SaveError } from '../domain/saveError';
 import type { SqlExecutor } from '../services/database';
@@ -35,6 +36,7 @@ export function retryFullCopy(
     const content = await downloadPostContent(services, record, reserveFileName, options);
 
     return database.runTransaction(async transaction => {
+      throwIfCancelled(options.signal);
       const post = await getTextOnlyPost(transaction, postId);
       if (record.sourcePostId !== sourcePostId) {
         await assertNotDuplicate(transaction, record.sourcePostId);

@@ -1,10 +1,10 @@
-import { throwIfCancelled } from './cancellation';
 import { downloadVideos } from './downloadVideos';
 import { runSave } from './runSave';
 import { assertOnline } from './saveChecks';
 import type { SaveOptions, VideoProgress } from './saveOptions';
 import { markVideoSaved } from '../database/mediaItems';
 import { findPost } from '../database/postReads';
+import { throwIfCancelled } from '../domain/cancellation';
 import type { MediaItem, VideoSkipReason } from '../domain/post';
 import { SaveError } from '../domain/saveError';
 import type { SqlExecutor } from '../services/database';
@@ -50,9 +50,9 @@ export function retryVideos(
         onProgress: progress => onProgress?.(progress),
       },
     );
-    throwIfCancelled(signal);
 
     await database.runTransaction(async transaction => {
+      throwIfCancelled(signal);
       for (const { id } of await getUnsavedVideos(transaction, postId)) {
         const result = results[videos.findIndex(video => video.id === id)];
         if (result !== undefined && 'file' in result) {

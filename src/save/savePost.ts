@@ -9,6 +9,7 @@ import {
 import type { SaveOptions } from './saveOptions';
 import { getPost } from '../database/postReads';
 import { insertPost } from '../database/postWrites';
+import { throwIfCancelled } from '../domain/cancellation';
 import type { Post } from '../domain/post';
 import type { SaveServices } from '../services/services';
 
@@ -34,6 +35,7 @@ export function savePost(
     const content = await downloadPostContent(services, record, reserveFileName, options);
 
     return database.runTransaction(async transaction => {
+      throwIfCancelled(options.signal);
       // Another save, possibly in the share extension, may have committed during the downloads.
       await assertNotDuplicate(transaction, record.sourcePostId);
       await assertQuotaAvailable(transaction);

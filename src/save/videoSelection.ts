@@ -8,6 +8,7 @@ export type VideoSelection =
 
 interface SelectionRequest {
   variants: VideoVariant[];
+  isGif: boolean;
   freeBytes: number;
   autoVideoLimitMb: number | null;
   /** A retry always prompts, and the auto limit does not apply to it. */
@@ -32,14 +33,18 @@ function listOptions(variants: VideoVariant[], freeBytes: number): VariantOption
     .map(variant => ({ variant, refusal: getRefusal(variant, freeBytes) }));
 }
 
-/** A variant without an estimate, such as a GIF, is tried under any setting. */
-function fitsAutoLimit({ estimatedBytes }: VideoVariant, autoLimitBytes: number | null): boolean {
-  return estimatedBytes === null || (autoLimitBytes !== null && estimatedBytes <= autoLimitBytes);
+/** A variant without an estimate is tried under any limit. "Always ask" does not apply to a GIF. */
+function isAutomatic(
+  variant: VideoVariant,
+  isGif: boolean,
+  autoLimitBytes: number | null,
+): boolean {
+  return autoLimitBytes === null ? isGif : (variant.estimatedBytes ?? 0) <= autoLimitBytes;
 }
 
 /** Selects the largest variant that fits the auto limit, and otherwise prompts. */
 export async function selectVideoVariant(request: SelectionRequest): Promise<VideoSelection> {
-  const { freeBytes, autoVideoLimitMb, isRetry } = request;
+  const { isGif, freeBytes, autoVideoLimitMb, isRetry } = request;
   const options = listOptions(request.variants, freeBytes);
   const allowedVariants = options
     .filter(option => option.refusal === null)
@@ -50,7 +55,9 @@ export async function selectVideoVariant(request: SelectionRequest): Promise<Vid
   }
 
   const autoLimitBytes = autoVideoLimitMb === null ? null : autoVideoLimitMb * BYTES_PER_MB;
-  const automaticVariant = allowedVariants.find(variant => fitsAutoLimit(variant, autoLimitBytes));
+  const automaticVariant = allowedVariants.find(variant =>
+    isAutomatic(variant, isGif, autoLimitBytes),
+  );
   if (automaticVariant !== undefined && !isRetry) {
     return { variant: automaticVariant, autoLimitBytes };
   }

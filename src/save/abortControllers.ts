@@ -1,11 +1,3 @@
-import { SaveError } from '../domain/saveError';
-
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new SaveError('Cancelled', 'signal was aborted');
-  }
-}
-
 /** Returns a controller that is aborted with `parentSignal`, and can also be aborted alone. */
 export function createChildController(parentSignal: AbortSignal | undefined): AbortController {
   const controller = new AbortController();
