@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { Image, type ImageProps, StyleSheet } from 'react-native';
+
+interface FallbackImageProps extends Pick<ImageProps, 'resizeMode'> {
+  uri: string | null;
+  /** Shown when `uri` is null or its file is missing or unreadable. */
+  fallback: ReactNode;
+}
+
+/** Fills its parent and is decoded at that size. The parent carries the accessibility label. */
+export function FallbackImage({ uri, fallback, resizeMode = 'cover' }: FallbackImageProps) {
+  // Keyed by URI, because a recycled list row keeps its state.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (uri === null || uri === failedUri) {
+    return fallback;
+  }
+  return (
+    <Image
+      accessibilityIgnoresInvertColors
+      source={{ uri }}
+      resizeMode={resizeMode}
+      resizeMethod="resize"
+      fadeDuration={0}
+      onError={() => setFailedUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's Back, ahead of the navigator, while `isEnabled` is true. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
