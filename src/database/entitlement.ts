@@ -1,5 +1,12 @@
-import { selectRow } from './sql';
-import { type Entitlement, getGroupLimit, getPostLimit, type Quota } from '../domain/quota';
+import { countRows, selectRow } from './sql';
+import {
+  AD_REWARD_SLOTS,
+  MAX_AD_BONUS_SLOTS,
+  type Entitlement,
+  getGroupLimit,
+  getPostLimit,
+  type Quota,
+} from '../domain/quota';
 import type { SqlExecutor } from '../services/database';
 
 interface EntitlementRow {
@@ -17,14 +24,6 @@ export async function getEntitlement(executor: SqlExecutor): Promise<Entitlement
   };
 }
 
-async function countRows(executor: SqlExecutor, table: 'posts' | 'post_groups'): Promise<number> {
-  const row = await selectRow<{ row_count: number }>(
-    executor,
-    `SELECT COUNT(*) AS row_count FROM ${table}`,
-  );
-  return row.row_count;
-}
-
 export async function getPostQuota(executor: SqlExecutor): Promise<Quota> {
   return {
     usedCount: await countRows(executor, 'posts'),
@@ -37,4 +36,19 @@ export async function getGroupQuota(executor: SqlExecutor): Promise<Quota> {
     usedCount: await countRows(executor, 'post_groups'),
     limit: getGroupLimit(await getEntitlement(executor)),
   };
+}
+
+/** A receipt id grants Pro and null revokes it. */
+export async function setProReceipt(executor: SqlExecutor, receiptId: string | null) {
+  await executor.execute('UPDATE entitlement SET is_pro = ?, pro_receipt_id = ?', [
+    Number(receiptId !== null),
+    receiptId,
+  ]);
+}
+
+export async function addAdBonusSlots(executor: SqlExecutor): Promise<void> {
+  await executor.execute(
+    `UPDATE entitlement
+     SET ad_bonus_slots = MIN(ad_bonus_slots + ${AD_REWARD_SLOTS}, ${MAX_AD_BONUS_SLOTS})`,
+  );
 }

@@ -19,8 +19,23 @@ async function prepareNameColumns(transaction: SqlExecutor, groupId: string, inp
   return { name, normalized_name: normalizedName };
 }
 
+/** Ignores posts that are already in the group or no longer exist. */
+async function insertMemberships(transaction: SqlExecutor, groupId: string, postIds: string[]) {
+  for (const batch of splitIntoChunks(postIds, BATCH_SIZE)) {
+    await transaction.execute(
+      `INSERT OR IGNORE INTO group_memberships (group_id, post_id)
+       SELECT ?, id FROM posts WHERE id IN (${createPlaceholders(batch)})`,
+      [groupId, ...batch],
+    );
+  }
+}
+
 /** Returns the new group's id. Rejects with a `GroupError` for an invalid name or a full quota. */
-export function createGroup(database: Database, name: string): Promise<string> {
+export function createGroup(
+  database: Database,
+  name: string,
+  postIds: string[] = [],
+): Promise<string> {
   return database.runTransaction(async transaction => {
     const id = createId();
     const nameColumns = await prepareNameColumns(transaction, id, name);
@@ -29,6 +44,7 @@ export function createGroup(database: Database, name: string): Promise<string> {
       throw new GroupError('QuotaFull', `${quota.usedCount} of ${quota.limit} groups are in use`);
     }
     await insertRow(transaction, 'post_groups', { id, created_at: Date.now(), ...nameColumns });
+    await insertMemberships(transaction, id, postIds);
     return id;
   });
 }
@@ -44,17 +60,8 @@ export async function deleteGroup(executor: SqlExecutor, groupId: string): Promi
   await executor.execute('DELETE FROM post_groups WHERE id = ?', [groupId]);
 }
 
-/** Ignores posts that are already in the group or no longer exist. */
 export function addPostsToGroup(database: Database, groupId: string, postIds: string[]) {
-  return database.runTransaction(async transaction => {
-    for (const batch of splitIntoChunks(postIds, BATCH_SIZE)) {
-      await transaction.execute(
-        `INSERT OR IGNORE INTO group_memberships (group_id, post_id)
-         SELECT ?, id FROM posts WHERE id IN (${createPlaceholders(batch)})`,
-        [groupId, ...batch],
-      );
-    }
-  });
+  return database.runTransaction(transaction => insertMemberships(transaction, groupId, postIds));
 }
 
 export async function removePostFromGroup(executor: SqlExecutor, groupId: string, postId: string) {

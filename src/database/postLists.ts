@@ -1,17 +1,14 @@
-import { getMediaByPostId } from './mediaItems';
-import { POST_SUMMARY_COLUMNS, POST_TEXT, type PostSummaryRow, toPostSummary } from './postRows';
-import { PAGE_SIZE } from './sql';
+import { attachMedia, POST_PREVIEW_COLUMNS, type PostSummaryRow } from './postRows';
+import { countRows, PAGE_SIZE } from './sql';
 import type { PostSummary } from '../domain/post';
 import type { SqlExecutor, SqlValue } from '../services/database';
-
-/** More characters than three lines hold on a tablet. */
-const PREVIEW_LENGTH = 400;
 
 /** The conditions combine with AND. */
 export interface PostFilter {
   isFavourite?: boolean;
   authorId?: string;
   groupId?: string;
+  excludedGroupId?: string;
   /** Matches posts with a stored image, video or thumbnail. */
   hasMedia?: boolean;
   /** Terms from `parseSearchTerms`. */
@@ -41,6 +38,12 @@ function buildWhereClause(filter: PostFilter, beforeSequence: number | null) {
       filter.groupId,
     );
   }
+  if (filter.excludedGroupId !== undefined) {
+    addCondition(
+      'NOT EXISTS (SELECT 1 FROM group_memberships WHERE group_id = ? AND post_id = posts.id)',
+      filter.excludedGroupId,
+    );
+  }
   for (const term of filter.searchTerms ?? []) {
     addCondition('instr(search_text, ?) > 0', term);
   }
@@ -60,13 +63,13 @@ export async function listPosts(
 ): Promise<PostSummary[]> {
   const whereClause = buildWhereClause(filter, beforeSequence);
   const rows = await executor.execute<PostSummaryRow>(
-    `SELECT ${POST_SUMMARY_COLUMNS}, substr(${POST_TEXT}, 1, ${PREVIEW_LENGTH}) AS text
+    `SELECT ${POST_PREVIEW_COLUMNS}
      FROM posts ${whereClause.sql} ORDER BY sequence DESC LIMIT ${PAGE_SIZE}`,
     whereClause.parameters,
   );
-  const mediaByPostId = await getMediaByPostId(
-    executor,
-    rows.map(row => row.id),
-  );
-  return rows.map(row => toPostSummary(row, mediaByPostId.get(row.id)));
+  return attachMedia(executor, rows);
+}
+
+export function countFavourites(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, 'posts WHERE is_favourite = 1');
 }

@@ -1,4 +1,6 @@
+import { getMediaByPostId } from './mediaItems';
 import type { MediaItem, PostSummary } from '../domain/post';
+import type { SqlExecutor } from '../services/database';
 
 export interface PostSummaryRow {
   id: string;
@@ -25,6 +27,12 @@ export const POST_SUMMARY_COLUMNS = `id, sequence, author_id, author_handle, aut
   icon_file_name, posted_at, is_text_only, is_favourite, quote_json, poll_choices_json,
   is_truncated AND pasted_text IS NULL AS is_partial, memo <> '' AS has_memo`;
 
+/** More characters than three lines hold on a tablet. */
+const PREVIEW_LENGTH = 400;
+
+export const POST_PREVIEW_COLUMNS = `${POST_SUMMARY_COLUMNS},
+  substr(${POST_TEXT}, 1, ${PREVIEW_LENGTH}) AS text`;
+
 export function toPostSummary(row: PostSummaryRow, media: MediaItem[] = []): PostSummary {
   return {
     id: row.id,
@@ -45,4 +53,16 @@ export function toPostSummary(row: PostSummaryRow, media: MediaItem[] = []): Pos
     pollChoices: JSON.parse(row.poll_choices_json),
     media,
   };
+}
+
+/** Converts a page of rows, reading the media of all of them with one query. */
+export async function attachMedia(
+  executor: SqlExecutor,
+  rows: PostSummaryRow[],
+): Promise<PostSummary[]> {
+  const mediaByPostId = await getMediaByPostId(
+    executor,
+    rows.map(row => row.id),
+  );
+  return rows.map(row => toPostSummary(row, mediaByPostId.get(row.id)));
 }

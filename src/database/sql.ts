@@ -51,3 +51,12 @@ export async function updateRow(
     id,
   ]);
 }
+
+/** `source` becomes SQL, so it must be a literal: a table name, with or without a WHERE clause. */
+export async function countRows(executor: SqlExecutor, source: string): Promise<number> {
+  const row = await selectRow<{ row_count: number }>(
+    executor,
+    `SELECT COUNT(*) AS row_count FROM ${source}`,
+  );
+  return row.row_count;
+}

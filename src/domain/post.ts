@@ -71,3 +71,18 @@ export function getStoredFileNames(media: MediaItem[]): string[] {
 export function getStoredBytes(media: MediaItem[]): number {
   return media.reduce((total, item) => total + item.bytes + item.thumbnailBytes, 0);
 }
+
+/** Returns the first stored picture of a post. */
+export function getCoverFileName(media: MediaItem[]): string | null {
+  return media.map(getPictureFileName).find(fileName => fileName !== null) ?? null;
+}
+
+/** Width over height; 1 when the source gave no dimensions. */
+export function getAspectRatio({ width, height }: MediaItem): number {
+  return width > 0 && height > 0 ? width / height : 1;
+}
+
+/** True when the copy holds everything that the original had. */
+export function isCompleteCopy(post: PostSummary): boolean {
+  return !post.isPartial && !post.isTextOnly && post.media.every(item => item.state === 'saved');
+}

@@ -1,11 +1,15 @@
 export const FREE_POST_LIMIT = 30;
-export const FREE_GROUP_LIMIT = 3;
+const FREE_GROUP_LIMIT = 3;
+export const AD_REWARD_SLOTS = 10;
+export const MAX_AD_BONUS_SLOTS = 70;
 
 export interface Entitlement {
   isPro: boolean;
   adBonusSlots: number;
   proReceiptId: string | null;
 }
+
+export type QuotaName = 'posts' | 'groups';
 
 export interface Quota {
   usedCount: number;
@@ -23,4 +27,8 @@ export function getGroupLimit({ isPro }: Entitlement): number | null {
 
 export function isQuotaFull({ usedCount, limit }: Quota): boolean {
   return limit !== null && usedCount >= limit;
+}
+
+export function canEarnAdReward({ isPro, adBonusSlots }: Entitlement): boolean {
+  return !isPro && adBonusSlots < MAX_AD_BONUS_SLOTS;
 }

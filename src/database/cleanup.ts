@@ -1,0 +1,96 @@
+import { attachMedia, POST_PREVIEW_COLUMNS, type PostSummaryRow } from './postRows';
+import { PAGE_SIZE, selectRow } from './sql';
+import { BYTES_PER_MB } from '../domain/limits';
+import type { PostSummary } from '../domain/post';
+import type { SqlExecutor } from '../services/database';
+import { MS_PER_DAY } from '../utils/time';
+
+/** The conditions combine with AND. */
+export interface CleanupFilter {
+  /** A post that was never opened counts from the time it was saved. */
+  notViewedDays?: number;
+  /** Matches posts with a stored video file. */
+  hasVideo?: boolean;
+  /** Matches posts whose media is larger than this in total. */
+  minSizeMb?: number;
+}
+
+export interface CleanupMatch extends PostSummary {
+  lastViewedAt: number | null;
+}
+
+export interface CleanupSummary {
+  postCount: number;
+  favouriteCount: number;
+  bytes: number;
+}
+
+const LARGEST_FIRST = 'ORDER BY size DESC, match_sequence DESC';
+
+function buildMatchQuery({ notViewedDays, hasVideo, minSizeMb }: CleanupFilter) {
+  const conditions = ['1'];
+  const parameters: number[] = [];
+  // Android binds SELECT parameters as text, so a comparison with an expression needs the cast.
+  if (notViewedDays !== undefined) {
+    conditions.push('COALESCE(last_viewed_at, saved_at) <= CAST(? AS INTEGER)');
+    parameters.push(Date.now() - notViewedDays * MS_PER_DAY);
+  }
+  if (hasVideo) {
+    conditions.push(`EXISTS (SELECT 1 FROM media
+      WHERE post_id = posts.id AND kind = 'video' AND state = 'saved')`);
+  }
+  if (minSizeMb !== undefined) {
+    conditions.push('size > CAST(? AS INTEGER)');
+    parameters.push(minSizeMb * BYTES_PER_MB);
+  }
+  const sql = `SELECT sequence AS match_sequence, id AS match_id, is_favourite AS is_favourite_match,
+      (SELECT TOTAL(bytes + thumbnail_bytes) FROM media WHERE post_id = posts.id) AS size
+    FROM posts WHERE ${conditions.join(' AND ')}`;
+  return { sql, parameters };
+}
+
+export function summarizeCleanupMatches(
+  executor: SqlExecutor,
+  filter: CleanupFilter,
+): Promise<CleanupSummary> {
+  const { sql, parameters } = buildMatchQuery(filter);
+  return selectRow(
+    executor,
+    `SELECT COUNT(*) AS postCount, TOTAL(is_favourite_match) AS favouriteCount, TOTAL(size) AS bytes
+     FROM (${sql})`,
+    parameters,
+  );
+}
+
+/** Returns one page, largest first. */
+export async function listCleanupMatches(
+  executor: SqlExecutor,
+  filter: CleanupFilter,
+  offset: number,
+): Promise<CleanupMatch[]> {
+  const { sql, parameters } = buildMatchQuery(filter);
+  const rows = await executor.execute<PostSummaryRow & { last_viewed_at: number | null }>(
+    `SELECT ${POST_PREVIEW_COLUMNS}, last_viewed_at
+     FROM (${sql} ${LARGEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET CAST(? AS INTEGER))
+     JOIN posts ON sequence = match_sequence ${LARGEST_FIRST}`,
+    [...parameters, offset],
+  );
+  const posts = await attachMedia(executor, rows);
+  return posts.map((post, index) => ({
+    ...post,
+    lastViewedAt: rows[index]?.last_viewed_at ?? null,
+  }));
+}
+
+/** Returns the ids for "Select all": every match except favourites. */
+export async function listSelectableMatchIds(
+  executor: SqlExecutor,
+  filter: CleanupFilter,
+): Promise<string[]> {
+  const { sql, parameters } = buildMatchQuery(filter);
+  const rows = await executor.execute<{ match_id: string }>(
+    `SELECT match_id FROM (${sql}) WHERE is_favourite_match = 0`,
+    parameters,
+  );
+  return rows.map(row => row.match_id);
+}

@@ -1,0 +1,82 @@
+import { normalizeSearchText } from './searchText';
+
+const EXCERPT_LEAD_LENGTH = 24;
+const EXCERPT_LENGTH = 240;
+
+export interface MatchSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Moves `index` forward when it would split a surrogate pair. */
+function alignToCodePoint(text: string, index: number): number {
+  return /[\uDC00-\uDFFF]/.test(text.charAt(index)) ? index + 1 : index;
+}
+
+/**
+ * Returns the length of the longest prefix of `text` whose normalised form has at most
+ * `normalizedLength` characters. Normalisation changes lengths ("ß" gives "SS", "ｶﾞ" gives "ガ"), so
+ * offsets differ between the two forms; the binary search avoids normalising each character alone.
+ */
+function toOriginalOffset(text: string, normalizedLength: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    const prefix = text.slice(0, alignToCodePoint(text, middle));
+    if (normalizeSearchText(prefix).length <= normalizedLength) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+}
+
+/** Returns the normalised ranges that any term covers, in order and without overlaps. */
+function findMatchRanges(normalizedText: string, terms: string[]) {
+  const ranges: { start: number; end: number }[] = [];
+  for (let start = 0; start < normalizedText.length; start++) {
+    for (const term of terms.filter(candidate => normalizedText.startsWith(candidate, start))) {
+      const previous = ranges.at(-1);
+      if (previous !== undefined && start <= previous.end) {
+        previous.end = Math.max(previous.end, start + term.length);
+      } else {
+        ranges.push({ start, end: start + term.length });
+      }
+    }
+  }
+  return ranges;
+}
+
+/** Splits a short text into the segments that match one of the normalised `terms`, and the rest. */
+export function splitByMatches(text: string, terms: string[]): MatchSegment[] {
+  const ranges = terms.length > 0 ? findMatchRanges(normalizeSearchText(text), terms) : [];
+  const segments: MatchSegment[] = [];
+  let offset = 0;
+  for (const range of ranges) {
+    const start = toOriginalOffset(text, range.start);
+    const end = toOriginalOffset(text, range.end);
+    segments.push({ text: text.slice(offset, start), isMatch: false });
+    segments.push({ text: text.slice(start, end), isMatch: true });
+    offset = end;
+  }
+  segments.push({ text: text.slice(offset), isMatch: false });
+  return segments.filter(segment => segment.text !== '');
+}
+
+/** Returns one line of `text` that starts shortly before the first match, or null without a match. */
+export function createExcerpt(text: string, terms: string[]): string | null {
+  const normalizedText = normalizeSearchText(text);
+  const offsets = terms.map(term => normalizedText.indexOf(term)).filter(offset => offset >= 0);
+  if (offsets.length === 0) {
+    return null;
+  }
+  const matchStart = toOriginalOffset(text, Math.min(...offsets));
+  const leadStart = alignToCodePoint(text, Math.max(matchStart - EXCERPT_LEAD_LENGTH, 0));
+  const wordStart = leadStart + text.slice(leadStart, matchStart).search(/\s/) + 1;
+  const start = leadStart === 0 ? 0 : wordStart;
+  const end = alignToCodePoint(text, start + EXCERPT_LENGTH);
+  const excerpt = text.slice(start, end).replace(/\s+/g, ' ').trim();
+  return `${start > 0 ? '…' : ''}${excerpt}${end < text.length ? '…' : ''}`;
+}
