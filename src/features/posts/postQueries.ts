@@ -1,0 +1,43 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../../context/ServicesContext';
+import { setFavourite } from '../../database/postEdits';
+import { countFavourites, listPosts, type PostFilter } from '../../database/postLists';
+import { findPost } from '../../database/postReads';
+import { getDeletionSize } from '../../database/storageUsage';
+import type { PostSummary } from '../../domain/post';
+import { useLibraryMutation } from '../library/useLibraryMutation';
+import { useLibraryQuery } from '../library/useLibraryQuery';
+import { usePagedQuery } from '../library/usePagedQuery';
+
+/** Undefined while loading, and null when the post does not exist. */
+export function usePost(postId: string) {
+  return useLibraryQuery(['post', postId], database => findPost(database, postId));
+}
+
+export function usePosts(filter: PostFilter) {
+  return usePagedQuery<PostSummary>(['posts', filter], (database, { lastItem }) =>
+    listPosts(database, filter, lastItem?.sequence ?? null),
+  );
+}
+
+export function useToggleFavourite() {
+  return useLibraryMutation(({ database }, post: PostSummary) =>
+    setFavourite(database, post.id, !post.isFavourite),
+  ).mutate;
+}
+
+/** Not reloaded after a write, so that a closing confirmation keeps its figures. */
+export function useDeletionSize(postIds: string[]) {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['deletionSize', postIds],
+    queryFn: () => getDeletionSize(database, postIds),
+    placeholderData: keepPreviousData,
+    throwOnError: true,
+  }).data;
+}
+
+export function useFavouriteCount() {
+  return useLibraryQuery(['favouriteCount'], countFavourites);
+}

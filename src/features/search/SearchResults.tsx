@@ -1,0 +1,24 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import { SearchResultRow } from './SearchResultRow';
+import { useSearchResults } from './useSearch';
+import { EmptyListView } from '../../components/EmptyListView';
+import type { PostFilter } from '../../database/postLists';
+import { PagedList } from '../library/PagedList';
+
+export function SearchResults({ filter }: { filter: PostFilter }) {
+  return (
+    <PagedList
+      pages={useSearchResults(filter)}
+      renderItem={result => <SearchResultRow result={result} />}
+      estimatedItemHeight={180}
+      emptyView={
+        <EmptyListView
+          icon={SearchX}
+          title="No matches"
+          message="Try fewer or shorter words, or turn off a filter."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Stack';
+import { ThemedText } from '../../components/ThemedText';
+import { formatBytes, formatNumber } from '../../utils/format';
+import { useDeletionSize } from '../posts/postQueries';
+
+export function CleanupActions({ postIds }: { postIds: string[] }) {
+  const navigation = useNavigation();
+  const mediaBytes = useDeletionSize(postIds)?.mediaBytes ?? 0;
+  const size = mediaBytes > 0 ? ` · ${formatBytes(mediaBytes)} of media` : '';
+  return (
+    <>
+      <ThemedText variant="caption" color="onSurfaceVariant" isCentered aria-live="polite">
+        {`${formatNumber(postIds.length)} selected${size}`}
+      </ThemedText>
+      <Row wraps>
+        <Button
+          label="Delete media only"
+          variant="tonal"
+          isCompact
+          isDisabled={mediaBytes === 0}
+          onPress={() => navigation.navigate('CleanUp', { postIds, target: 'media' })}
+          style={styles.button}
+        />
+        <Button
+          label="Delete posts"
+          variant="destructive"
+          isCompact
+          onPress={() => navigation.navigate('CleanUp', { postIds, target: 'posts' })}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

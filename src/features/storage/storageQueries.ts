@@ -1,0 +1,31 @@
+import { useServices } from '../../context/ServicesContext';
+import {
+  type CleanupFilter,
+  type CleanupMatch,
+  listCleanupMatches,
+  summarizeCleanupMatches,
+} from '../../database/cleanup';
+import { getStorageTotals } from '../../database/storageUsage';
+import { useLibraryQuery } from '../library/useLibraryQuery';
+import { usePagedQuery } from '../library/usePagedQuery';
+
+export function useStorageTotals() {
+  return useLibraryQuery(['storageTotals'], getStorageTotals);
+}
+
+export function useFreeBytes() {
+  const { fileStore } = useServices();
+  return useLibraryQuery(['freeBytes'], () => fileStore.getFreeBytes());
+}
+
+export function useCleanupSummary(filter: CleanupFilter) {
+  return useLibraryQuery(['cleanupSummary', filter], database =>
+    summarizeCleanupMatches(database, filter),
+  );
+}
+
+export function useCleanupMatches(filter: CleanupFilter) {
+  return usePagedQuery<CleanupMatch>(['cleanupMatches', filter], (database, { offset }) =>
+    listCleanupMatches(database, filter, offset),
+  );
+}
