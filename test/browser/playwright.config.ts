@@ -15,6 +15,8 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // The first assertion of a test can include seeding the library and the app's start-up.
+  expect: { timeout: 10_000 },
   use: {
     baseURL,
     viewport: VIEWPORT,
