@@ -24,6 +24,7 @@ const BUNDLES = [
 ];
 
 export function checkReleaseBundles() {
+  const oversizedBundles: string[] = [];
   for (const { platform, entryFile, maxMb, forbidden } of BUNDLES) {
     const label = `${platform} ${entryFile}`;
     const { modulePaths, bytecodeMb } = compileBundle(platform, entryFile);
@@ -33,8 +34,11 @@ export function checkReleaseBundles() {
       const forbiddenPath = modulePaths.find(modulePath => pattern.test(modulePath));
       assert.ok(!forbiddenPath, `${label} must not include ${forbiddenPath}`);
     }
-    assert.ok(bytecodeMb <= maxMb, `${label} exceeds ${maxMb} MB`);
+    if (bytecodeMb > maxMb) {
+      oversizedBundles.push(label);
+    }
   }
+  assert.ok(oversizedBundles.length === 0, `Over the limit: ${oversizedBundles.join(', ')}`);
 }
 
 function compileBundle(platform: string, entryFile: string) {
@@ -50,6 +54,7 @@ function compileBundle(platform: string, entryFile: string) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${outputDirectory}`,
     ]);
     const hermescFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];
     execFileSync(HERMESC_PATH, [...hermescFlags, '-out', bytecodePath, bundlePath]);
