@@ -37,7 +37,7 @@ export function Callout({
   useAnnouncement(isAnnounced ? `${title} ${message ?? ''}` : null);
   return (
     <Surface variant="inset" style={[styles.callout, { backgroundColor: colors[background] }]}>
-      <Row style={styles.content}>
+      <Row accessible role={isAnnounced ? 'alert' : undefined} style={styles.content}>
         <ThemedIcon icon={icon} size={18} color={foreground} />
         <Column isFlexible>
           <ThemedText variant="captionStrong" color={foreground}>

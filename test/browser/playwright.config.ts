@@ -32,6 +32,8 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--no-first-run',
+        // Without a GPU, software compositing is several times faster than an emulated one.
+        '--disable-gpu',
         '--font-render-hinting=none',
         // No other host resolves, so a stray request fails before it leaves the machine.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
