@@ -1,4 +1,5 @@
 import { normalizeSearchText } from './searchText';
+import { alignToCharacter } from '../utils/codePoints';
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 240;
@@ -6,11 +7,6 @@ const EXCERPT_LENGTH = 240;
 export interface MatchSegment {
   text: string;
   isMatch: boolean;
-}
-
-/** Moves `index` forward when it would split a surrogate pair. */
-function alignToCodePoint(text: string, index: number): number {
-  return /[\uDC00-\uDFFF]/.test(text.charAt(index)) ? index + 1 : index;
 }
 
 /**
@@ -23,7 +19,7 @@ function toOriginalOffset(text: string, normalizedLength: number): number {
   let high = text.length;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    const prefix = text.slice(0, alignToCodePoint(text, middle));
+    const prefix = text.slice(0, alignToCharacter(text, middle));
     if (normalizeSearchText(prefix).length <= normalizedLength) {
       low = middle;
     } else {
@@ -55,8 +51,9 @@ export function splitByMatches(text: string, terms: string[]): MatchSegment[] {
   const segments: MatchSegment[] = [];
   let offset = 0;
   for (const range of ranges) {
-    const start = toOriginalOffset(text, range.start);
-    const end = toOriginalOffset(text, range.end);
+    // A range can cover part of a character, such as one "S" of "ß". The whole character matches.
+    const start = Math.max(toOriginalOffset(text, range.start), offset);
+    const end = alignToCharacter(text, toOriginalOffset(text, range.end - 1) + 1);
     segments.push({ text: text.slice(offset, start), isMatch: false });
     segments.push({ text: text.slice(start, end), isMatch: true });
     offset = end;
@@ -73,10 +70,10 @@ export function createExcerpt(text: string, terms: string[]): string | null {
     return null;
   }
   const matchStart = toOriginalOffset(text, Math.min(...offsets));
-  const leadStart = alignToCodePoint(text, Math.max(matchStart - EXCERPT_LEAD_LENGTH, 0));
+  const leadStart = alignToCharacter(text, Math.max(matchStart - EXCERPT_LEAD_LENGTH, 0));
   const wordStart = leadStart + text.slice(leadStart, matchStart).search(/\s/) + 1;
   const start = leadStart === 0 ? 0 : wordStart;
-  const end = alignToCodePoint(text, start + EXCERPT_LENGTH);
+  const end = alignToCharacter(text, start + EXCERPT_LENGTH);
   const excerpt = text.slice(start, end).replace(/\s+/g, ' ').trim();
   return `${start > 0 ? '…' : ''}${excerpt}${end < text.length ? '…' : ''}`;
 }

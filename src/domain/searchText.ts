@@ -1,13 +1,17 @@
 const INVISIBLE_CHARACTERS = /[\0\p{Default_Ignorable_Code_Point}]/gu;
 
+/** NFKC would join standalone Hangul letters into syllables, so "ㅋㅋ" would not find "ㅋㅋㅠㅠ". */
+const RUNS_WITHOUT_HANGUL_LETTERS = /[^\u3131-\u318E]+/g;
+
 /** Folds case, character width and typographic punctuation, so that equivalent texts compare equal. */
 export function normalizeSearchText(text: string): string {
   return (
     text
       .replace(INVISIBLE_CHARACTERS, '')
-      .normalize('NFKC')
+      .replace(RUNS_WITHOUT_HANGUL_LETTERS, run => run.normalize('NFKC'))
       // Lower case would keep "ß" apart from "ss" and a final sigma apart from a medial one.
       .toUpperCase()
+      .replace(/ẞ/g, 'SS')
       .replace(/İ/g, 'I')
       .replace(/[‘’]/g, "'")
       .replace(/[“”]/g, '"')
