@@ -8,18 +8,25 @@ export interface TextSegment {
   isLink: boolean;
 }
 
+/** Returns how many more `closing` than `opening` brackets `url` has. */
+function countSurplusBrackets(url: string, opening: string, closing: string): number {
+  return url.split(closing).length - url.split(opening).length;
+}
+
 /** Removes the punctuation and the unbalanced brackets that belong to the surrounding sentence. */
 function trimUrl(url: string): string {
-  let surplusBracketCount = url.split(')').length - url.split('(').length;
-  let end = url.length;
-  while (true) {
+  const surplusCountByBracket = new Map([
+    [')', countSurplusBrackets(url, '(', ')')],
+    [']', countSurplusBrackets(url, '[', ']')],
+  ]);
+  for (let end = url.length; ; end--) {
     const character = url.charAt(end - 1);
-    if (character === ')' && surplusBracketCount > 0) {
-      surplusBracketCount -= 1;
+    const surplusCount = surplusCountByBracket.get(character) ?? 0;
+    if (surplusCount > 0) {
+      surplusCountByBracket.set(character, surplusCount - 1);
     } else if (!SENTENCE_PUNCTUATION.includes(character)) {
       return url.slice(0, end);
     }
-    end -= 1;
   }
 }
 
