@@ -28,24 +28,26 @@ export interface CleanupSummary {
 const LARGEST_FIRST = 'ORDER BY size DESC, match_sequence DESC';
 
 function buildMatchQuery({ notViewedDays, hasVideo, minSizeMb }: CleanupFilter) {
-  const conditions = ['1'];
+  const postConditions = ['1'];
+  const mediaConditions = ['1'];
   const parameters: number[] = [];
   // Android binds SELECT parameters as text, so a comparison with an expression needs the cast.
   if (notViewedDays !== undefined) {
-    conditions.push('COALESCE(last_viewed_at, saved_at) <= CAST(? AS INTEGER)');
+    postConditions.push('COALESCE(last_viewed_at, saved_at) <= CAST(? AS INTEGER)');
     parameters.push(Date.now() - notViewedDays * MS_PER_DAY);
   }
   if (hasVideo) {
-    conditions.push(`EXISTS (SELECT 1 FROM media
-      WHERE post_id = posts.id AND kind = 'video' AND state = 'saved')`);
+    mediaConditions.push("MAX(kind = 'video' AND state = 'saved')");
   }
   if (minSizeMb !== undefined) {
-    conditions.push('size > CAST(? AS INTEGER)');
+    mediaConditions.push('size > CAST(? AS INTEGER)');
     parameters.push(minSizeMb * BYTES_PER_MB);
   }
-  const sql = `SELECT sequence AS match_sequence, id AS match_id, is_favourite AS is_favourite_match,
-      (SELECT TOTAL(bytes + thumbnail_bytes) FROM media WHERE post_id = posts.id) AS size
-    FROM posts WHERE ${conditions.join(' AND ')}`;
+  const sql = `SELECT sequence AS match_sequence, posts.id AS match_id,
+      is_favourite AS is_favourite_match, TOTAL(bytes + thumbnail_bytes) AS size
+    FROM posts LEFT JOIN media ON post_id = posts.id
+    WHERE ${postConditions.join(' AND ')}
+    GROUP BY posts.id HAVING ${mediaConditions.join(' AND ')}`;
   return { sql, parameters };
 }
 

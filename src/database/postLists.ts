@@ -15,6 +15,16 @@ export interface PostFilter {
   searchTerms?: string[];
 }
 
+/**
+ * Matches the posts of the group whose id the SQL expression `groupIdSql` gives. Selecting them by
+ * `sequence` lets SQLite visit them newest first and stop at the LIMIT, instead of sorting them all.
+ */
+export function buildGroupCondition(groupIdSql: string): string {
+  return `sequence IN (SELECT members.sequence
+    FROM group_memberships JOIN posts AS members ON members.id = post_id
+    WHERE group_id = ${groupIdSql})`;
+}
+
 function buildWhereClause(filter: PostFilter, beforeSequence: number | null) {
   const conditions: string[] = [];
   const parameters: SqlValue[] = [];
@@ -33,10 +43,7 @@ function buildWhereClause(filter: PostFilter, beforeSequence: number | null) {
     addCondition('author_id = ?', filter.authorId);
   }
   if (filter.groupId !== undefined) {
-    addCondition(
-      'id IN (SELECT post_id FROM group_memberships WHERE group_id = ?)',
-      filter.groupId,
-    );
+    addCondition(buildGroupCondition('?'), filter.groupId);
   }
   if (filter.excludedGroupId !== undefined) {
     addCondition(
