@@ -13,5 +13,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
+  // The property and interruption tests run hundreds of cases each.
+  testTimeout: 60_000,
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };

@@ -42,6 +42,10 @@ describe('the text of an embed post', () => {
     expect(parseText({ text: '@a @b hi', display_text_range: [3, 8] })).toBe('@b hi');
   });
 
+  it('is not cut by a range that ends inside the words', () => {
+    expect(parseText({ text: '@a fresh bread', display_text_range: [3, 11] })).toBe('fresh bread');
+  });
+
   it('is empty for a media-only post', () => {
     expect(parseText({ text: 'https://t.co/m', display_text_range: [0, 0] })).toBe('');
   });

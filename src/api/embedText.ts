@@ -55,9 +55,14 @@ function expandVisibleText({ text, display_text_range, entities }: EmbedText): s
     ...(entities?.media ?? []).map(entity => [entity.url, ''] as const),
   ]);
 
-  // The range counts UTF-16 code units of the escaped text, and `expanded_url` is not escaped.
-  const visibleText = display_text_range ? text.slice(...display_text_range) : text;
-  return decodeXML(visibleText)
+  // The range refers to the escaped text, and `expanded_url` is not escaped.
+  return decodeXML(display_text_range ? sliceDisplayRange(text, display_text_range) : text)
     .replace(SHORT_LINKS, link => replacementByLink.get(link) ?? link)
     .trim();
+}
+
+/** The range counts UTF-16 code units. X hides only links after it, so an end that cuts words is ignored. */
+function sliceDisplayRange(text: string, [start, end]: [number, number]): string {
+  const hiddenWords = text.slice(end).match(/\S+/g) ?? [];
+  return text.slice(start, hiddenWords.every(word => SINGLE_LINK.test(word)) ? end : undefined);
 }

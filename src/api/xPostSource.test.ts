@@ -125,9 +125,9 @@ describe('the oEmbed fallback', () => {
 
 describe('a failed request', () => {
   it.each([
-    [new Error('Network request failed'), 'Offline'],
-    [new SaveError('Timeout', 'No response'), 'Timeout'],
-  ])('rejects with a SaveError when the client rejects with "%s"', async (error, kind) => {
+    ['Offline', new Error('Network request failed')],
+    ['Timeout', new SaveError('Timeout', 'No response')],
+  ])('rejects as %s when the client rejects', async (kind, error) => {
     await expect(fetchPost({ getText: () => Promise.reject(error) })).rejects.toMatchObject({
       kind,
     });

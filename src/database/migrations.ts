@@ -18,6 +18,9 @@ async function getUserVersion(executor: SqlExecutor): Promise<number> {
   if (row.user_version > MIGRATIONS.length) {
     throw new NewerDatabaseError(row.user_version);
   }
+  if (row.user_version < 0) {
+    throw new Error(`The database is corrupt: user_version is ${row.user_version}`);
+  }
   return row.user_version;
 }
 

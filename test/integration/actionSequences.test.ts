@@ -21,7 +21,6 @@ import {
 import { chooseLargestVariant, saveRecord, saveTextPosts } from '../support/saveRecord';
 
 const FREE_SLOT_COUNT = 3;
-const TEST_TIMEOUT_MS = 60_000;
 const OPTIONS = { chooseVideoVariant: chooseLargestVariant };
 
 const RECORDS = [
@@ -74,30 +73,26 @@ async function runAction(services, [actionName, recordIndex]) {
   }
 }
 
-it(
-  'keeps the files, the storage total and the quota consistent under any sequence of actions',
-  async () => {
-    const nearlyFullServices = await createTestServices();
-    await saveTextPosts(nearlyFullServices, FREE_POST_LIMIT - FREE_SLOT_COUNT);
-    const diskState = shutDown(nearlyFullServices);
-    const action = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(RECORDS.length - 1));
-    const simultaneousActions = fc.array(action, { minLength: 1, maxLength: 3 });
-    const sequence = fc.array(simultaneousActions, { minLength: 8, maxLength: 16 });
+it('keeps the files, the storage total and the quota consistent under any sequence of actions', async () => {
+  const nearlyFullServices = await createTestServices();
+  await saveTextPosts(nearlyFullServices, FREE_POST_LIMIT - FREE_SLOT_COUNT);
+  const diskState = shutDown(nearlyFullServices);
+  const action = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(RECORDS.length - 1));
+  const simultaneousActions = fc.array(action, { minLength: 1, maxLength: 3 });
+  const sequence = fc.array(simultaneousActions, { minLength: 8, maxLength: 16 });
 
-    await fc.assert(
-      fc.asyncProperty(sequence, async steps => {
-        const services = await createTestServices(diskState);
-        for (const actions of steps) {
-          await Promise.all(actions.map(step => runAction(services, step)));
+  await fc.assert(
+    fc.asyncProperty(sequence, async steps => {
+      const services = await createTestServices(diskState);
+      for (const actions of steps) {
+        await Promise.all(actions.map(step => runAction(services, step)));
 
-          expect(await findInconsistencies(services)).toEqual([]);
-          const { usedCount } = await getPostQuota(services.database);
-          expect(usedCount).toBeLessThanOrEqual(FREE_POST_LIMIT);
-        }
-        shutDown(services);
-      }),
-      { seed: 1, numRuns: 30 },
-    );
-  },
-  TEST_TIMEOUT_MS,
-);
+        expect(await findInconsistencies(services)).toEqual([]);
+        const { usedCount } = await getPostQuota(services.database);
+        expect(usedCount).toBeLessThanOrEqual(FREE_POST_LIMIT);
+      }
+      shutDown(services);
+    }),
+    { seed: 1, numRuns: 30 },
+  );
+});

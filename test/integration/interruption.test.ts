@@ -16,7 +16,6 @@ import {
 import { chooseLargestVariant, saveRecord } from '../support/saveRecord';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
-const TEST_TIMEOUT_MS = 60_000;
 
 const STORED_RECORD = buildRecord({ media: [buildImage('a'), buildVideo('b', [80])] });
 const TEXT_RECORD = buildRecord({
@@ -107,6 +106,5 @@ describe.each([
         expect(allowedPosts).toContainEqual(posts);
       }
     },
-    TEST_TIMEOUT_MS,
   );
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { compileFunction } from 'node:vm';
-import type { Database as SqlJsDatabase } from 'sql.js';
+import type { SqlJsStatic } from 'sql.js';
 
 import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
 import type { SqlConnection, SqlValue } from '../../src/services/database';
@@ -9,7 +9,7 @@ import type { SqlConnection, SqlValue } from '../../src/services/database';
  * Evaluates the library outside Jest's sandbox, where its asm.js fails to link and runs several times
  * slower. It reads its options from the variable `Module`.
  */
-function loadLegacySqlJs(): { Database: typeof SqlJsDatabase } {
+function loadLegacySqlJs(): SqlJsStatic {
   const source = readFileSync(require.resolve('sql.js-legacy'), 'utf8');
   const ignoreOutput = () => {};
   return compileFunction(`${source}\nreturn SQL;`, ['Module'])({
