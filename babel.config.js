@@ -1,8 +1,9 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, the preset inlines its newer helpers into every module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: [
-    // htmlparser2 uses `export * as`.
-    '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],

@@ -2,9 +2,7 @@ const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@dr.pogodin',
-  'dom[^/]*',
   'entities',
-  'htmlparser2',
   'p-limit',
   'yocto-queue',
 ];

@@ -1,4 +1,4 @@
-import { decodeXML } from 'entities';
+import { decodeXML } from 'entities/decode';
 import * as v from 'valibot';
 
 import { nullIfInvalid, validItemsOf } from './schemas';

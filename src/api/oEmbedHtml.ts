@@ -1,14 +1,15 @@
-import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
+import { decodeHTML } from 'entities/decode';
 
 import { SaveError } from '../domain/saveError';
 
-/** Far above what a post needs. The HTML parser's time is quadratic in the nesting depth. */
-const MAX_TAG_COUNT = 1_000;
-const MEDIA_LINK = /^(?:https?:\/\/)?pic\.(?:x|twitter)\.com\//;
+// X escapes "<" and ">" in the text, so each one in the markup belongs to a tag.
+const PARAGRAPH_START = /<blockquote\b[^<>]*>\s*<p\b[^<>]*>/;
+const TAG = /<[^<>]*>/g;
+const LINE_BREAK = /<br\b[^<>]*>/g;
+const MEDIA_LINK = /<a\b[^<>]*>(?:https?:\/\/)?pic\.(?:x|twitter)\.com\/[^<>]*<\/a>/g;
+const LAST_LINK_TEXT = />([^<>]*)<\/a>\s*<\/blockquote>/;
 const DAY_ONLY_DATE = /^([A-Z][a-z]{2})[a-z]* (\d{1,2}), (\d{4})$/;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
-type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
 
 interface OEmbedContent {
   text: string;
@@ -16,32 +17,21 @@ interface OEmbedContent {
   postedOn: string | null;
 }
 
-/** Reads `<blockquote><p>TEXT</p>— NAME (@HANDLE) <a>March 21, 2006</a></blockquote>`. */
+/**
+ * Reads `<blockquote><p>TEXT</p>— NAME (@HANDLE) <a>March 21, 2006</a></blockquote>`. The shape is
+ * fixed, and an HTML parser would put the app over its bytecode limit.
+ */
 export function parseOEmbedHtml(html: string): OEmbedContent {
-  if (html.split('<').length > MAX_TAG_COUNT) {
-    throw new SaveError('UnexpectedResponse', `The oEmbed html exceeds ${MAX_TAG_COUNT} tags`);
-  }
-  const [blockquote] = DomUtils.getElementsByTagName('blockquote', parseDocument(html));
-  const [paragraph] = DomUtils.getElementsByTagName('p', blockquote ?? []);
-  if (!blockquote || !paragraph) {
+  const [, content = ''] = html.split(PARAGRAPH_START, 2);
+  const [paragraph = '', footer] = content.split('</p>', 2);
+  if (footer === undefined) {
     throw new SaveError('UnexpectedResponse', 'The oEmbed html has no <p> in a <blockquote>');
   }
-  const dateLink = DomUtils.getElementsByTagName('a', blockquote.children, false).at(-1);
+  const escapedText = paragraph.replace(MEDIA_LINK, '').replace(LINE_BREAK, '\n').replace(TAG, '');
   return {
-    text: getVisibleText(paragraph).trim(),
-    postedOn: parseDayOnlyDate(DomUtils.textContent(dateLink ?? [])),
+    text: decodeHTML(escapedText).trim(),
+    postedOn: parseDayOnlyDate(LAST_LINK_TEXT.exec(footer)?.[1] ?? ''),
   };
-}
-
-function getVisibleText(node: HtmlNode): string {
-  if (node.type !== ElementType.Tag) {
-    return DomUtils.textContent(node);
-  }
-  if (node.name === 'br') {
-    return '\n';
-  }
-  const text = node.children.map(getVisibleText).join('');
-  return node.name === 'a' && MEDIA_LINK.test(text) ? '' : text;
 }
 
 /** `Date.parse` is implementation-defined for this format and would use the local time zone. */

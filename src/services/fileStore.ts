@@ -26,8 +26,8 @@ export interface FileStore {
   open(): Promise<void>;
   /**
    * Streams a response body to `fileName` and resolves for any HTTP status; the caller validates the
-   * result and deletes the file. Rejects with a `SaveError` of kind `Offline`, `Timeout`, `DiskFull`
-   * or, when `signal` is aborted, `Cancelled`.
+   * result and deletes the file. Rejects with a `SaveError` of kind `Offline`, `Timeout`, `DiskFull`,
+   * `StorageFailure` or, when `signal` is aborted, `Cancelled`.
    */
   download(request: DownloadRequest): Promise<DownloadResponse>;
   /** Resolves also when the file does not exist. */
