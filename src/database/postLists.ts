@@ -62,17 +62,31 @@ function buildWhereClause(filter: PostFilter, beforeSequence: number | null) {
   return { sql: conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '', parameters };
 }
 
+/** Selects `columns` for the page of `listPosts`. `columns` becomes SQL, so it must be a literal. */
+export function selectPostPage<Row>(
+  executor: SqlExecutor,
+  columns: string,
+  filter: PostFilter,
+  beforeSequence: number | null,
+): Promise<Row[]> {
+  const whereClause = buildWhereClause(filter, beforeSequence);
+  return executor.execute(
+    `SELECT ${columns} FROM posts ${whereClause.sql} ORDER BY sequence DESC LIMIT ${PAGE_SIZE}`,
+    whereClause.parameters,
+  );
+}
+
 /** Returns one page, newest saved first. `beforeSequence` is the last row's `sequence`, or null. */
 export async function listPosts(
   executor: SqlExecutor,
   filter: PostFilter,
   beforeSequence: number | null,
 ): Promise<PostSummary[]> {
-  const whereClause = buildWhereClause(filter, beforeSequence);
-  const rows = await executor.execute<PostSummaryRow>(
-    `SELECT ${POST_PREVIEW_COLUMNS}
-     FROM posts ${whereClause.sql} ORDER BY sequence DESC LIMIT ${PAGE_SIZE}`,
-    whereClause.parameters,
+  const rows = await selectPostPage<PostSummaryRow>(
+    executor,
+    POST_PREVIEW_COLUMNS,
+    filter,
+    beforeSequence,
   );
   return attachMedia(executor, rows);
 }

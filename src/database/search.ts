@@ -1,6 +1,5 @@
-import { listPosts, type PostFilter } from './postLists';
-import { POST_TEXT } from './postRows';
-import { createPlaceholders } from './sql';
+import { type PostFilter, selectPostPage } from './postLists';
+import { attachMedia, POST_PREVIEW_COLUMNS, POST_TEXT, type PostSummaryRow } from './postRows';
 import type { PostSummary } from '../domain/post';
 import { createExcerpt } from '../domain/searchMatches';
 import type { SqlExecutor } from '../services/database';
@@ -19,18 +18,18 @@ export async function searchPosts(
   beforeSequence: number | null,
 ): Promise<SearchResult[]> {
   const searchTerms = filter.searchTerms ?? [];
-  const posts = await listPosts(executor, filter, beforeSequence);
-  const postIds = posts.map(post => post.id);
-  const textRows = await executor.execute<{ id: string; text: string; memo: string }>(
-    `SELECT id, ${POST_TEXT} AS text, memo FROM posts WHERE id IN (${createPlaceholders(postIds)})`,
-    postIds,
+  const rows = await selectPostPage<PostSummaryRow & { full_text: string; memo: string }>(
+    executor,
+    `${POST_PREVIEW_COLUMNS}, ${POST_TEXT} AS full_text, memo`,
+    filter,
+    beforeSequence,
   );
+  const posts = await attachMedia(executor, rows);
 
-  return posts.map(post => {
-    const textRow = textRows.find(row => row.id === post.id);
+  return posts.map((post, index) => {
     const excerpts = {
-      text: createExcerpt(textRow?.text ?? '', searchTerms),
-      memo: createExcerpt(textRow?.memo ?? '', searchTerms),
+      text: createExcerpt(rows[index]?.full_text ?? '', searchTerms),
+      memo: createExcerpt(rows[index]?.memo ?? '', searchTerms),
       quote: createExcerpt(post.quote?.text ?? '', searchTerms),
       poll: createExcerpt(post.pollChoices.map(choice => choice.label).join(' · '), searchTerms),
     };

@@ -15,12 +15,18 @@ export interface MatchSegment {
  * offsets differ between the two forms; the binary search avoids normalising each character alone.
  */
 function toOriginalOffset(text: string, normalizedLength: number): number {
+  const isWithinLength = (offset: number) =>
+    normalizeSearchText(text.slice(0, alignToCharacter(text, offset))).length <= normalizedLength;
+
+  // Most text keeps its length.
+  if (isWithinLength(normalizedLength) && !isWithinLength(normalizedLength + 1)) {
+    return normalizedLength;
+  }
   let low = 0;
   let high = text.length;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    const prefix = text.slice(0, alignToCharacter(text, middle));
-    if (normalizeSearchText(prefix).length <= normalizedLength) {
+    if (isWithinLength(middle)) {
       low = middle;
     } else {
       high = middle - 1;
@@ -64,6 +70,9 @@ export function splitByMatches(text: string, terms: string[]): MatchSegment[] {
 
 /** Returns one line of `text` that starts shortly before the first match, or null without a match. */
 export function createExcerpt(text: string, terms: string[]): string | null {
+  if (text === '' || terms.length === 0) {
+    return null;
+  }
   const normalizedText = normalizeSearchText(text);
   const offsets = terms.map(term => normalizedText.indexOf(term)).filter(offset => offset >= 0);
   if (offsets.length === 0) {

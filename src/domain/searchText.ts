@@ -3,6 +3,17 @@ const INVISIBLE_CHARACTERS = /[\0\p{Default_Ignorable_Code_Point}]/gu;
 /** NFKC would join standalone Hangul letters into syllables, so "ㅋㅋ" would not find "ㅋㅋㅠㅠ". */
 const RUNS_WITHOUT_HANGUL_LETTERS = /[^\u3131-\u318E]+/g;
 
+const PLAIN_FORMS: Record<string, string> = {
+  ẞ: 'SS',
+  İ: 'I',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '〜': '~',
+};
+const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
 /** Folds case, character width and typographic punctuation, so that equivalent texts compare equal. */
 export function normalizeSearchText(text: string): string {
   return (
@@ -11,11 +22,7 @@ export function normalizeSearchText(text: string): string {
       .replace(RUNS_WITHOUT_HANGUL_LETTERS, run => run.normalize('NFKC'))
       // Lower case would keep "ß" apart from "ss" and a final sigma apart from a medial one.
       .toUpperCase()
-      .replace(/ẞ/g, 'SS')
-      .replace(/İ/g, 'I')
-      .replace(/[‘’]/g, "'")
-      .replace(/[“”]/g, '"')
-      .replace(/〜/g, '~')
+      .replace(VARIANT_CHARACTERS, character => PLAIN_FORMS[character] ?? character)
   );
 }
 
