@@ -43,9 +43,10 @@ function buildMatchQuery({ notViewedDays, hasVideo, minSizeMb }: CleanupFilter) 
     mediaConditions.push('size > CAST(? AS INTEGER)');
     parameters.push(minSizeMb * BYTES_PER_MB);
   }
+  // Without INDEXED BY, recent SQLite versions may take the index of `id` and read every table row.
   const sql = `SELECT sequence AS match_sequence, posts.id AS match_id,
       is_favourite AS is_favourite_match, TOTAL(bytes + thumbnail_bytes) AS size
-    FROM posts LEFT JOIN media ON post_id = posts.id
+    FROM posts INDEXED BY posts_for_cleanup LEFT JOIN media ON post_id = posts.id
     WHERE ${postConditions.join(' AND ')}
     GROUP BY posts.id HAVING ${mediaConditions.join(' AND ')}`;
   return { sql, parameters };

@@ -39,6 +39,8 @@ export const SCHEMA_VERSION_1 = [
   'CREATE INDEX posts_by_author ON posts (author_id)',
   'CREATE INDEX posts_by_icon ON posts (icon_file_name)',
   'CREATE INDEX posts_by_favourite ON posts (is_favourite)',
+  // A covering index, so that cleanup does not read the pages that hold the texts.
+  'CREATE INDEX posts_for_cleanup ON posts (id, last_viewed_at, saved_at, is_favourite)',
 
   `CREATE TABLE media (
     id TEXT PRIMARY KEY NOT NULL,
@@ -61,6 +63,8 @@ export const SCHEMA_VERSION_1 = [
     CHECK ((state = 'saved') = (file_name IS NOT NULL))
   )`,
   'CREATE UNIQUE INDEX media_by_post ON media (post_id, position)',
+  // A covering index for cleanup and the storage totals.
+  'CREATE INDEX media_sizes_by_post ON media (post_id, kind, state, bytes, thumbnail_bytes)',
 
   `CREATE TABLE post_groups (
     id TEXT PRIMARY KEY NOT NULL,
