@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { createFakeNetworkMonitor } from './fakeDeviceServices';
-import type { LoopbackServer } from './loopbackServer';
+import type { LoopbackAddress } from './loopbackServer';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeHttpClient } from './nodeHttpClient';
 import { createXPostSource } from '../../src/api/xPostSource';
@@ -19,7 +19,7 @@ export interface LoopbackServices extends SaveServices {
 
 /** The real post source and database, with requests sent to `server` and files in a temporary directory. */
 export async function createLoopbackServices(
-  server: LoopbackServer,
+  server: LoopbackAddress,
   connection: SqlConnection,
 ): Promise<LoopbackServices> {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'stillpost-media-'));

@@ -5,13 +5,17 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 export type RouteHandler = (response: ServerResponse) => void;
 
-export interface LoopbackServer {
+/** All that a client needs of the server, which may run in another process. */
+export interface LoopbackAddress {
+  /** Returns the address on this server that stands for the HTTPS `url`. */
+  toLoopbackUrl(url: string): string;
+}
+
+export interface LoopbackServer extends LoopbackAddress {
   /** Every request so far, with the HTTPS URL that it stands for. */
   readonly requests: { url: string; headers: IncomingHttpHeaders }[];
   /** Serves the exact HTTPS `url`. Any other URL gets status 404. */
   setRoute(url: string, handler: RouteHandler): void;
-  /** Returns the address on this server that stands for the HTTPS `url`. */
-  toLoopbackUrl(url: string): string;
   close(): Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { LoopbackServer } from './loopbackServer';
+import type { LoopbackAddress } from './loopbackServer';
 import { sendNodeRequest } from './nodeRequest';
 import type { DownloadRequest, DownloadResponse, FileStore } from '../../src/services/fileStore';
 
@@ -35,7 +35,7 @@ async function storeResponse(
 }
 
 /** Streams downloads from `server` to real files in `mediaDirectory`. */
-export function createNodeFileStore(server: LoopbackServer, mediaDirectory: string): FileStore {
+export function createNodeFileStore(server: LoopbackAddress, mediaDirectory: string): FileStore {
   return {
     async open() {
       await mkdir(mediaDirectory, { recursive: true });

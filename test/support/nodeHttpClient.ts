@@ -1,11 +1,11 @@
 import { text } from 'node:stream/consumers';
 
-import type { LoopbackServer } from './loopbackServer';
+import type { LoopbackAddress } from './loopbackServer';
 import { sendNodeRequest } from './nodeRequest';
 import type { HttpClient } from '../../src/services/httpClient';
 
 /** Sends every request to `server`. */
-export function createNodeHttpClient(server: LoopbackServer): HttpClient {
+export function createNodeHttpClient(server: LoopbackAddress): HttpClient {
   return {
     getText: (url, { headers, timeoutMs, signal }) =>
       sendNodeRequest(
