@@ -33,10 +33,15 @@
             </intent-filter>
         </activity>
 
-        <!-- The empty task affinity keeps a share from bringing MainActivity's task to the front. -->
+        <!--
+            The empty task affinity keeps a share from bringing MainActivity's task to the front.
+            Without documentLaunchMode, an intent with FLAG_ACTIVITY_NEW_TASK would only bring an
+            earlier share's task to the front, and its text would be lost.
+        -->
         <activity
             android:name=".ShareActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:documentLaunchMode="always"
             android:excludeFromRecents="true"
             android:exported="true"
             android:taskAffinity=""
