@@ -8,13 +8,16 @@ import {
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(PLATFORMS)('netInfoMonitor on %s', platform => {
+  let type;
   let isConnected;
   let monitor;
   let fetchSpy;
 
   // Only Android reports reachability. NetInfo tests it from JavaScript when the value is absent.
   const getNativeState = () =>
-    platform === 'android' ? { isConnected, isInternetReachable: false } : { isConnected };
+    platform === 'android'
+      ? { type, isConnected, isInternetReachable: false }
+      : { type, isConnected };
 
   function changeConnection(nextIsConnected) {
     isConnected = nextIsConnected;
@@ -22,6 +25,7 @@ describe.each(PLATFORMS)('netInfoMonitor on %s', platform => {
   }
 
   beforeEach(() => {
+    type = 'wifi';
     isConnected = true;
     fetchSpy = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('Unexpected request'));
     installNativeModules(platform, {
@@ -43,6 +47,13 @@ describe.each(PLATFORMS)('netInfoMonitor on %s', platform => {
     isConnected = nativeValue;
 
     expect(await monitor.isOnline()).toBe(expectedValue);
+  });
+
+  it('is online when the connection type is unknown', async () => {
+    type = 'unknown';
+    isConnected = false;
+
+    expect(await monitor.isOnline()).toBe(true);
   });
 
   it('detects a change for which no event was sent', async () => {

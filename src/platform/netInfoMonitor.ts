@@ -1,4 +1,4 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState, NetInfoStateType } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from '../services/device';
 
@@ -16,5 +16,6 @@ export function createNetInfoMonitor(): NetworkMonitor {
 
 /** Ignores `isInternetReachable`, which is always false on iOS without the reachability test. */
 function isOnlineState(state: NetInfoState): boolean {
-  return state.isConnected !== false;
+  // Android reports `unknown` as disconnected, both at start-up and for transports such as USB.
+  return state.type === NetInfoStateType.unknown || state.isConnected !== false;
 }
