@@ -47,55 +47,53 @@ export function BottomSheet({
   useAndroidBack(dismissSheet, useIsFocused());
 
   return (
-    <View style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the offset takes it out of the padding.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + SPACE[8] }]}
+    >
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable role="button" aria-label="Dismiss" onPress={dismissSheet} style={styles.fill} />
       </Animated.View>
-      {/* The keyboard covers the bottom inset, so the offset takes it out of the padding. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACE[8] }]}
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={dismissSheet}
+        onLayout={handleSheetLayout}
+        style={[styles.sheet, { paddingBottom: insets.bottom + SPACE[12] }, sheetStyle]}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={dismissSheet}
-          onLayout={handleSheetLayout}
-          style={[styles.sheet, { paddingBottom: insets.bottom + SPACE[12] }, sheetStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.header}>
-              <View style={styles.handle} />
-              <Row gap={12}>
-                {leading}
-                <Column isFlexible gap={4}>
-                  <ThemedText role="heading" variant="title" numberOfLines={3}>
-                    {title}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            <Row gap={12}>
+              {leading}
+              <Column isFlexible gap={4}>
+                <ThemedText role="heading" variant="title" numberOfLines={3}>
+                  {title}
+                </ThemedText>
+                {subtitle !== undefined && (
+                  <ThemedText variant="caption" color="onSurfaceVariant">
+                    {subtitle}
                   </ThemedText>
-                  {subtitle !== undefined && (
-                    <ThemedText variant="caption" color="onSurfaceVariant">
-                      {subtitle}
-                    </ThemedText>
-                  )}
-                </Column>
-              </Row>
-            </View>
-          </GestureDetector>
-          {children && (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </View>
+                )}
+              </Column>
+            </Row>
+          </View>
+        </GestureDetector>
+        {children && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -105,12 +103,7 @@ const themedStyles = defineThemedStyles(colors =>
   StyleSheet.create({
     fill: { flex: 1 },
     scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-    container: {
-      flex: 1,
-      justifyContent: 'flex-end',
-      overflow: 'hidden',
-      pointerEvents: 'box-none',
-    },
+    container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
     sheet: {
       ...CENTERED_COLUMN,
       flexShrink: 1,

@@ -35,7 +35,14 @@ export function RecycledList<Item extends { id: string }>({
   extraData,
 }: RecycledListProps<Item>) {
   const listRef = useRef<LegendListRef>(null);
-  useScrollToTop(listRef);
+  const scrollerRef = useRef({
+    async scrollToTop() {
+      await listRef.current?.scrollToOffset({ offset: 0, animated: true });
+      // Rows that are measured during the animation shift its end.
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    },
+  });
+  useScrollToTop(scrollerRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [dataKey]);
@@ -52,8 +59,7 @@ export function RecycledList<Item extends { id: string }>({
       estimatedItemSize={estimatedItemHeight}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.row}
+      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useShowSnackbar } from './Snackbar';
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
 
 const HiddenFractionContext = createContext<SharedValue<number> | null>(null);
@@ -20,5 +21,10 @@ export function SheetRoute({ children }: { children: ReactNode }) {
   useEffect(() => {
     hiddenFraction.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
   }, [hiddenFraction]);
+
+  // A snackbar would cover the sheet's buttons.
+  const showSnackbar = useShowSnackbar();
+  useEffect(() => showSnackbar(null), [showSnackbar]);
+
   return <HiddenFractionContext value={hiddenFraction}>{children}</HiddenFractionContext>;
 }

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,8 +26,9 @@ interface SnackbarContent {
   action?: { label: string; onPress: () => void };
 }
 
-const SnackbarContext = createContext<((content: SnackbarContent) => void) | null>(null);
+const SnackbarContext = createContext<((content: SnackbarContent | null) => void) | null>(null);
 
+/** The returned function replaces the current snackbar; null hides it. */
 export function useShowSnackbar() {
   const showSnackbar = useContext(SnackbarContext);
   if (showSnackbar === null) {
@@ -64,9 +65,9 @@ function Snackbar({ message, action, onClose }: SnackbarContent & { onClose: () 
       style={[styles.container, { bottom }]}
     >
       <Animated.View entering={FadeInDown.duration(ANIMATION_DURATION_MS)} style={styles.snackbar}>
-        <View style={styles.message}>
-          <ThemedText color="surface">{message}</ThemedText>
-        </View>
+        <ThemedText color="surface" style={styles.message}>
+          {message}
+        </ThemedText>
         {action && (
           <PressableArea
             onPress={() => {
@@ -91,7 +92,6 @@ const themedStyles = defineThemedStyles(colors =>
       position: 'absolute',
       left: SPACE[16],
       right: SPACE[16],
-      pointerEvents: 'box-none',
     },
     snackbar: {
       ...CENTERED_COLUMN,
@@ -102,9 +102,8 @@ const themedStyles = defineThemedStyles(colors =>
       borderRadius: CORNER.media,
       backgroundColor: colors.onSurface,
       boxShadow: `0 8px 24px ${colors.shadowStrong}`,
-      pointerEvents: 'box-none',
     },
-    message: { flex: 1, paddingVertical: SPACE[12], pointerEvents: 'none' },
+    message: { flex: 1, paddingVertical: SPACE[12] },
     action: { minHeight: CONTROL_SIZE.touchTarget, justifyContent: 'center' },
   }),
 );

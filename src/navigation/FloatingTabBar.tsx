@@ -37,6 +37,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACE[12]) }]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isActive = index === state.index;
@@ -84,6 +85,12 @@ const themedStyles = defineThemedStyles(colors =>
       bottom: 0,
       paddingHorizontal: SPACE[12],
       pointerEvents: 'box-none',
+    },
+    // Hides the rows that scroll past below the bar.
+    backdrop: {
+      ...StyleSheet.absoluteFill,
+      top: CORNER.tabBar,
+      backgroundColor: colors.background,
     },
     bar: {
       ...CENTERED_COLUMN,

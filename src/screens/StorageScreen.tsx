@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyListView } from '../components/EmptyListView';
-import { RecycledList } from '../components/RecycledList';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { ScrollContent } from '../components/ScrollContent';
 import { SkeletonList } from '../components/SkeletonList';
 import { Column } from '../components/Stack';
 import type { CleanupFilter } from '../database/cleanup';
+import { PagedList } from '../features/library/PagedList';
 import { useSelection } from '../features/posts/useSelection';
 import { CleanupActions } from '../features/storage/CleanupActions';
 import { CleanupFilterCard } from '../features/storage/CleanupFilterCard';
@@ -44,24 +45,25 @@ export function StorageScreen({ route }: ScreenProps<'Storage'>) {
         />
       );
     }
+    const header = (
+      <Column gap={12} style={styles.listHeader}>
+        <StorageTotalsCard totals={totals} />
+        <CleanupFilterCard filter={filter} onChange={setInlineFilter} />
+        <CleanupSummaryRow
+          filter={filter}
+          hasSelection={selectedIds.size > 0}
+          onSelect={replaceSelection}
+        />
+      </Column>
+    );
     return (
-      <RecycledList
-        items={matches.items ?? []}
-        onEndReached={matches.loadNextPage}
+      <PagedList
+        pages={matches}
+        header={header}
+        emptyView={<ScrollContent>{header}</ScrollContent>}
         extraData={selectedIds}
         gap={SPACE[8]}
         estimatedItemHeight={90}
-        header={
-          <Column gap={12} style={styles.listHeader}>
-            <StorageTotalsCard totals={totals} />
-            <CleanupFilterCard filter={filter} onChange={setInlineFilter} />
-            <CleanupSummaryRow
-              filter={filter}
-              hasSelection={selectedIds.size > 0}
-              onSelect={replaceSelection}
-            />
-          </Column>
-        }
         renderItem={match => (
           <CleanupRow
             match={match}

@@ -40,6 +40,7 @@ export function useGalleryGestures(options: GalleryOptions) {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  const dragStart = useSharedValue({ x: 0, y: 0 });
   const dragMode = useSharedValue<'pan' | 'page' | 'close'>('pan');
 
   /** Applies a zoom and an offset, keeping the image's edges outside the viewport. */
@@ -89,11 +90,15 @@ export function useGalleryGestures(options: GalleryOptions) {
 
   const drag = usePanGesture({
     averageTouches: true,
+    onBegin: event => {
+      dragStart.set({ x: event.x, y: event.y });
+    },
     onActivate: event => {
+      const { x, y } = dragStart.get();
       if (scale.get() > 1 || event.numberOfPointers > 1) {
         dragMode.set('pan');
       } else {
-        dragMode.set(Math.abs(event.velocityX) > Math.abs(event.velocityY) ? 'page' : 'close');
+        dragMode.set(Math.abs(event.x - x) > Math.abs(event.y - y) ? 'page' : 'close');
       }
     },
     onUpdate: event => {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOpenLink } from './useOpenLink';
 import { ThemedText } from '../../components/ThemedText';
@@ -24,6 +24,7 @@ export function LinkedText({ text, variant }: { text: string; variant: TextVaria
                 variant={variant}
                 color="onPrimaryContainer"
                 onPress={() => openLink(segment.text)}
+                style={styles.link}
               >
                 {removeUrlSchemes(segment.text)}
               </ThemedText>
@@ -36,3 +37,7 @@ export function LinkedText({ text, variant }: { text: string; variant: TextVaria
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+});

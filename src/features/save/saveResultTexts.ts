@@ -15,17 +15,37 @@ export function findSkipReason(post: Post): VideoSkipReason | null {
   return post.media.find(item => item.state === 'notSaved')?.skipReason ?? null;
 }
 
+interface IncompleteCopy {
+  title: string;
+  cause: string;
+  /** False when a retry would be refused for the same cause. */
+  canBeCompleted: boolean;
+}
+
 /** Says what a saved copy lacks. Null when it is complete. */
-export function describeIncompleteCopy(post: Post): { title: string; cause: string } | null {
+export function describeIncompleteCopy(post: Post): IncompleteCopy | null {
   if (post.isTextOnly) {
-    return { title: 'Saved as text only', cause: "X didn't provide the rest." };
+    return {
+      title: 'Saved as text only',
+      cause: "X didn't provide the rest.",
+      canBeCompleted: true,
+    };
   }
   const skipReason = findSkipReason(post);
   if (skipReason !== null) {
-    return { title: 'Saved without video', cause: SKIP_REASON_MESSAGES[skipReason] };
+    const canBeCompleted = skipReason !== 'overCap' && skipReason !== 'noVariant';
+    return {
+      title: 'Saved without video',
+      cause: SKIP_REASON_MESSAGES[skipReason],
+      canBeCompleted,
+    };
   }
   if (post.isPartial) {
-    return { title: 'Saved the opening', cause: 'X provides only the start of a long post.' };
+    return {
+      title: 'Saved the opening',
+      cause: 'X provides only the start of a long post.',
+      canBeCompleted: true,
+    };
   }
   return null;
 }

@@ -68,7 +68,8 @@ function SavedContent({ post, quota }: { post: Post; quota: Quota | null }) {
       </Surface>
       {incompleteCopy && (
         <ThemedText color="onSurfaceVariant">
-          {`${incompleteCopy.cause} Open the post in Stillpost to add the rest.`}
+          {incompleteCopy.cause}
+          {incompleteCopy.canBeCompleted && ' Open the post in Stillpost to add the rest.'}
         </ThemedText>
       )}
     </>
