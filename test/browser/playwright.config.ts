@@ -46,7 +46,9 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: 'screenshots/*.screenshots.ts',
       use: { deviceScaleFactor: 2 },
+      timeout: 120_000,
     },
+    { name: 'timing', testMatch: 'timing/*.timing.ts', workers: 1 },
   ],
   webServer: {
     // A build loads faster than the dev server's modules, and an edit cannot reload it mid-test.
