@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CENTERED_COLUMN, SPACE } from '../theme/tokens';
@@ -9,7 +10,7 @@ import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
 interface ScreenLayoutProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Stays below the scrolling content. */
+  /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -27,9 +28,12 @@ export function ScreenLayout({ header, footer, children }: ScreenLayoutProps) {
       <View style={styles.header}>{header}</View>
       <View style={styles.body}>{children}</View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
           <View style={styles.footerContent}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );

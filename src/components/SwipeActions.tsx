@@ -49,6 +49,8 @@ export function SwipeActions({ rowKey, actions, children }: SwipeActionsProps) {
   useEffect(() => {
     if (revealedKey !== null && revealedKey !== rowKey) {
       swipeableRef.current?.reset();
+      // Only `close` disables the tap-to-close gesture, which would cancel presses on the next post.
+      swipeableRef.current?.close();
       setRevealedKey(null);
     }
   }, [revealedKey, rowKey]);

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CircleButton } from '../../components/CircleButton';
 import { Row } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { CORNER, SPACE } from '../../theme/tokens';
 import { defineThemedStyles, useThemedStyles } from '../../theme/useThemedStyles';
 
@@ -32,6 +33,7 @@ export function GalleryOverlay({
   const styles = useThemedStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const [isAltTextVisible, setIsAltTextVisible] = useState(false);
+  useAnnouncement(`Photo ${pageIndex + 1} of ${pageCount}`);
   return (
     <View style={[styles.overlay, insets]}>
       <Row isSpaced style={styles.topBar}>
@@ -62,7 +64,7 @@ export function GalleryOverlay({
             isDisabled={pageIndex === 0}
             onPress={() => onShowPage(pageIndex - 1)}
           />
-          <ThemedText variant="captionStrong" color="onMedia" aria-live="polite">
+          <ThemedText variant="captionStrong" color="onMedia">
             {`${pageIndex + 1} / ${pageCount}`}
           </ThemedText>
           <CircleButton

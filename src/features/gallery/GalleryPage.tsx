@@ -8,8 +8,11 @@ import { FallbackImage } from '../../components/FallbackImage';
 import type { MediaItem } from '../../domain/post';
 import { useFileUri } from '../library/useFileUri';
 
-/** An image is decoded at the size of its view, so a larger view, scaled down, stays sharp when zoomed. */
+/** On iOS an image is decoded at the size of its view, so a larger view, scaled down, stays sharp when zoomed. */
 const DECODE_SCALE = 2;
+
+/** Android resizes to 2,048 pixels at most, and cannot draw a bitmap of more than 100 MB. */
+const MAX_WHOLE_PIXEL_COUNT = 4096 * 4096;
 
 const PAGE_GAP = 16;
 
@@ -33,6 +36,7 @@ export function GalleryPage({ image, index, isCurrent, motion }: GalleryPageProp
       { scale: isCurrent ? scale.get() : 1 },
     ],
   }));
+  const canDecodeWhole = image.width * image.height <= MAX_WHOLE_PIXEL_COUNT;
   const decodeSize = { width: width * DECODE_SCALE, height: height * DECODE_SCALE };
 
   return (
@@ -47,6 +51,7 @@ export function GalleryPage({ image, index, isCurrent, motion }: GalleryPageProp
         <FallbackImage
           uri={useFileUri(image.fileName)}
           resizeMode="contain"
+          resizeMethod={canDecodeWhole ? 'none' : 'resize'}
           fallback={<Badge label="Photo missing" icon={ImageOff} style={styles.scaledUp} />}
         />
       </View>

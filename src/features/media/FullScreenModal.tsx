@@ -23,6 +23,8 @@ export function FullScreenModal({ onClose, children }: FullScreenModalProps) {
     <Modal
       aria-label="Full-screen video"
       animationType="fade"
+      // An opaque modal takes the root view off screen on iOS, and the insets then miss a rotation.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

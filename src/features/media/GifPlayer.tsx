@@ -18,6 +18,7 @@ export function GifPlayer({ uri, onStop, onError }: GifPlayerProps) {
         muted
         repeat
         disableFocus
+        preventsDisplaySleepDuringVideoPlayback={false}
         mixWithOthers="mix"
         resizeMode="contain"
         onError={onError}

@@ -32,7 +32,8 @@ export function SeekBar({ fraction, onSeek }: SeekBarProps) {
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={100}

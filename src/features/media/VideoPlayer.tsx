@@ -5,6 +5,7 @@ import Video, { type VideoRef } from 'react-native-video';
 import type { Playback, UpdatePlayback } from './usePlayback';
 import { VideoControls } from './VideoControls';
 import { defineThemedStyles, useThemedStyles } from '../../theme/useThemedStyles';
+import { useAppStateListener } from '../library/useAppStateListener';
 
 interface VideoPlayerProps {
   uri: string;
@@ -19,6 +20,13 @@ export function VideoPlayer({ uri, playback, onChange, onError }: VideoPlayerPro
   const videoRef = useRef<VideoRef>(null);
   const [source] = useState({ uri, startPosition: Math.round(playback.positionMs) });
   const [areControlsHidden, setAreControlsHidden] = useState(false);
+
+  // On Android a share also returns the app to the active state, which would resume the sound.
+  useAppStateListener(state => {
+    if (state === 'background') {
+      onChange({ isPaused: true });
+    }
+  });
 
   function seekToPosition(positionMs: number) {
     videoRef.current?.seek(positionMs / 1000);

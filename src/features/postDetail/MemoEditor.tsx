@@ -8,22 +8,25 @@ import { useShowSnackbar } from '../../components/Snackbar';
 import { Row } from '../../components/Stack';
 import { Surface } from '../../components/Surface';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_MEMO_LENGTH } from '../../domain/limits';
 import type { Post } from '../../domain/post';
 import { CONTROL_SIZE, SPACE } from '../../theme/tokens';
 import { formatCount, formatNumber } from '../../utils/format';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MEMO_LENGTH;
+const UNSAVED_MESSAGE = "Your memo isn't saved.";
 
 export function MemoEditor({ post }: { post: Post }) {
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const { draft, setDraft, saveDraft, length, isTooLong, hasFailed, isSaved } = useMemoDraft(post);
   const hasProblem = isTooLong || hasFailed;
+  useAnnouncement(hasProblem ? UNSAVED_MESSAGE : null);
 
   usePreventRemove(useIsFocused() && hasProblem, ({ data }) =>
     showSnackbar({
-      message: "Your memo isn't saved.",
+      message: UNSAVED_MESSAGE,
       action: { label: 'Leave anyway', onPress: () => navigation.dispatch(data.action) },
     }),
   );
@@ -39,11 +42,7 @@ export function MemoEditor({ post }: { post: Post }) {
         <ThemedText role="heading" variant="heading">
           Memo
         </ThemedText>
-        <ThemedText
-          variant="caption"
-          color={hasProblem ? 'error' : 'onSurfaceVariant'}
-          aria-live="polite"
-        >
+        <ThemedText variant="caption" color={hasProblem ? 'error' : 'onSurfaceVariant'}>
           {status.filter(Boolean).join(' · ')}
         </ThemedText>
       </Row>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatBytes, formatNumber } from '../../utils/format';
 import { useDeletionSize } from '../posts/postQueries';
 
@@ -11,10 +12,12 @@ export function CleanupActions({ postIds }: { postIds: string[] }) {
   const navigation = useNavigation();
   const mediaBytes = useDeletionSize(postIds)?.mediaBytes ?? 0;
   const size = mediaBytes > 0 ? ` · ${formatBytes(mediaBytes)} of media` : '';
+  const selection = `${formatNumber(postIds.length)} selected`;
+  useAnnouncement(selection);
   return (
     <>
-      <ThemedText variant="caption" color="onSurfaceVariant" isCentered aria-live="polite">
-        {`${formatNumber(postIds.length)} selected${size}`}
+      <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
+        {`${selection}${size}`}
       </ThemedText>
       <Row wraps>
         <Button

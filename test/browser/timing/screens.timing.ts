@@ -110,7 +110,7 @@ test('deleting 5,000 posts', async ({ page, phone }) => {
   await withThrottledCpu(page, async () => {
     const hasRows = { selector: '[data-testid="selectable-post-row"]' };
     printTimings('Open Storage', [await measureResponseMs(page, hasRows, () => openStorage(page))]);
-    const hasSize = { selector: '[aria-live]', textPattern: '5,000 selected · ' };
+    const hasSize = { selector: '[dir]', textPattern: '^5,000 selected · ' };
     printTimings('Select 5,000 posts', [
       await measureResponseMs(page, hasSize, () => pressButton(page, 'Select all')),
     ]);
