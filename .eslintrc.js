@@ -34,8 +34,7 @@ const ICON_BARREL = {
   message: 'The barrel adds 1.6 MB of bytecode. Import lucide-react-native/icons/<name>.',
 };
 const REACT_PACKAGES = {
-  // react-native-uuid is plain JavaScript.
-  group: ['react', 'react-native*', '!react-native-uuid', '@react-*/*', '@tanstack/*'],
+  group: ['react', 'react-native*', '@react-*/*', '@tanstack/*'],
   message: 'This layer must not depend on React or React Native.',
 };
 

@@ -33,14 +33,18 @@ interface IconUsageRow {
   selected_post_count: number;
 }
 
-async function sumMediaBytes(executor: SqlExecutor, postIds: string[]): Promise<number> {
-  const row = await selectRow<{ total_bytes: number }>(
-    executor,
-    `SELECT TOTAL(bytes + thumbnail_bytes) AS total_bytes FROM media
-     WHERE post_id IN (${createPlaceholders(postIds)})`,
-    postIds,
-  );
-  return row.total_bytes;
+export async function sumMediaBytes(executor: SqlExecutor, postIds: string[]): Promise<number> {
+  let totalBytes = 0;
+  for (const batch of splitIntoChunks(postIds, BATCH_SIZE)) {
+    const row = await selectRow<{ total_bytes: number }>(
+      executor,
+      `SELECT TOTAL(bytes + thumbnail_bytes) AS total_bytes FROM media
+       WHERE post_id IN (${createPlaceholders(batch)})`,
+      batch,
+    );
+    totalBytes += row.total_bytes;
+  }
+  return totalBytes;
 }
 
 function listIconUsage(executor: SqlExecutor, postIds: string[]): Promise<IconUsageRow[]> {
@@ -57,11 +61,10 @@ export async function getDeletionSize(
   executor: SqlExecutor,
   postIds: string[],
 ): Promise<DeletionSize> {
-  let mediaBytes = 0;
+  const mediaBytes = await sumMediaBytes(executor, postIds);
   let iconBytes = 0;
   const selectedCountByIcon = new Map<string, number>();
   for (const batch of splitIntoChunks(postIds, BATCH_SIZE)) {
-    mediaBytes += await sumMediaBytes(executor, batch);
     for (const icon of await listIconUsage(executor, batch)) {
       const selectedCount =
         (selectedCountByIcon.get(icon.file_name) ?? 0) + icon.selected_post_count;

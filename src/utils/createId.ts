@@ -1,5 +1,6 @@
-import uuid from 'react-native-uuid';
+import { uuidv7 } from 'uuidv7';
 
+/** Version 7 sorts by time, so the index entries of posts saved together share database pages. */
 export function createId(): string {
-  return uuid.v4();
+  return uuidv7();
 }

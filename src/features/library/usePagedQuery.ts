@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -35,6 +36,8 @@ export function usePagedQuery<Item>(
       lastPage.length < PAGE_SIZE
         ? undefined
         : { lastItem: lastPage.at(-1), offset: pages.length * PAGE_SIZE },
+    // A refetch reads every loaded page, so a covered list waits until its screen has focus again.
+    enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     throwOnError: true,
   });

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../context/ServicesContext';
 import { setFavourite } from '../../database/postEdits';
@@ -33,7 +33,6 @@ export function useDeletionSize(postIds: string[]) {
   return useQuery({
     queryKey: ['deletionSize', postIds],
     queryFn: () => getDeletionSize(database, postIds),
-    placeholderData: keepPreviousData,
     throwOnError: true,
   }).data;
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useMediaBytes } from './storageQueries';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatBytes, formatNumber } from '../../utils/format';
-import { useDeletionSize } from '../posts/postQueries';
 
 export function CleanupActions({ postIds }: { postIds: string[] }) {
   const navigation = useNavigation();
-  const mediaBytes = useDeletionSize(postIds)?.mediaBytes ?? 0;
+  const mediaBytes = useMediaBytes(postIds) ?? 0;
   const size = mediaBytes > 0 ? ` · ${formatBytes(mediaBytes)} of media` : '';
   const selection = `${formatNumber(postIds.length)} selected`;
   useAnnouncement(selection);

@@ -5,7 +5,7 @@ import {
   listCleanupMatches,
   summarizeCleanupMatches,
 } from '../../database/cleanup';
-import { getStorageTotals } from '../../database/storageUsage';
+import { getStorageTotals, sumMediaBytes } from '../../database/storageUsage';
 import { useLibraryQuery } from '../library/useLibraryQuery';
 import { usePagedQuery } from '../library/usePagedQuery';
 
@@ -28,4 +28,8 @@ export function useCleanupMatches(filter: CleanupFilter) {
   return usePagedQuery<CleanupMatch>(['cleanupMatches', filter], (database, { offset }) =>
     listCleanupMatches(database, filter, offset),
   );
+}
+
+export function useMediaBytes(postIds: string[]) {
+  return useLibraryQuery(['mediaBytes', postIds], database => sumMediaBytes(database, postIds));
 }

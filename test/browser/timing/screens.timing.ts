@@ -8,6 +8,7 @@ const RUN_COUNT = 7;
 const POST_ROW = '[data-testid="post-row"]';
 
 test.describe.configure({ timeout: 300_000 });
+test.use({ actionTimeout: 30_000 });
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.launch({ library: 10_000, isPro: true });
