@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { CircleButton } from './CircleButton';
@@ -20,8 +21,14 @@ export function TextEntry({ label, style, ...inputProps }: TextEntryProps) {
   const { colors, isDark, textScale } = useAppearance();
   const styles = useThemedStyles(themedStyles);
   const { fontSize, lineHeight } = getTextStyle('body', textScale);
+
+  // A screen stays mounted below the next one, so its keyboard would stay open.
+  const inputRef = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => () => inputRef.current?.blur(), []));
+
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}

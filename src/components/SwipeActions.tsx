@@ -1,5 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -27,8 +35,8 @@ interface SwipeActionsProps {
   children: (isRevealed: boolean) => ReactNode;
 }
 
-/** Closes the row that was swiped last, so that one row at most is open. */
-let closeLastRow: (() => void) | null = null;
+/** The row that was swiped last. Swiping another closes it, so that one row at most is open. */
+let lastSwipedRef: RefObject<SwipeableMethods | null> | null = null;
 
 /** The props that offer a row's swipe actions to a screen reader. */
 export function getAccessibilityActionProps(actions: RowAction[]) {
@@ -43,29 +51,27 @@ export function getAccessibilityActionProps(actions: RowAction[]) {
 export function SwipeActions({ rowKey, actions, children }: SwipeActionsProps) {
   const { colors } = useAppearance();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [revealedKey, setRevealedKey] = useState<string | null>(null);
-  const isRevealed = revealedKey === rowKey;
+  const [isRevealed, setIsRevealed] = useState(false);
 
-  useEffect(() => {
-    if (revealedKey !== null && revealedKey !== rowKey) {
+  const resetRow = useEffectEvent(() => {
+    if (isRevealed) {
       swipeableRef.current?.reset();
       // Only `close` disables the tap-to-close gesture, which would cancel presses on the next post.
       swipeableRef.current?.close();
-      setRevealedKey(null);
+      setIsRevealed(false);
     }
-  }, [revealedKey, rowKey]);
+  });
+  useEffect(() => resetRow(), [rowKey]);
 
-  function handleDragStart() {
-    if (!isRevealed) {
-      closeLastRow?.();
+  // A new callback would make the swipeable rebuild its worklets each time the row is recycled.
+  const handleClose = useCallback(() => setIsRevealed(false), []);
+  const handleOpenStart = useCallback(() => {
+    if (lastSwipedRef !== swipeableRef) {
+      lastSwipedRef?.current?.close();
+      lastSwipedRef = swipeableRef;
     }
-    closeLastRow = () => swipeableRef.current?.close();
-    setRevealedKey(rowKey);
-  }
-
-  function handleClose() {
-    setRevealedKey(null);
-  }
+    setIsRevealed(true);
+  }, []);
 
   const renderActions = () => (
     <View style={[styles.actions, { width: actions.length * (ACTION_WIDTH + SPACE[8]) }]}>
@@ -99,7 +105,8 @@ export function SwipeActions({ rowKey, actions, children }: SwipeActionsProps) {
       overshootRight={false}
       rightThreshold={SPACE[32]}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableOpenStartDrag={handleOpenStart}
+      onSwipeableWillOpen={handleOpenStart}
       onSwipeableClose={handleClose}
       containerStyle={styles.container}
     >

@@ -4,7 +4,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -46,9 +45,6 @@ const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
 /** Upgrade opens over a sheet, and iOS can only present a modal over another modal. */
 const UPGRADE_OPTIONS: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
 
-/** A screen stays mounted below the next one, so its keyboard would stay open. */
-const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
-
 function renderSheetRoute({ children }: { children: ReactElement }) {
   return <SheetRoute>{children}</SheetRoute>;
 }
@@ -60,7 +56,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={SCREEN_LISTENERS}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />
         <Stack.Screen name="AccountPosts" component={AccountPostsScreen} />

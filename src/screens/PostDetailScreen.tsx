@@ -11,7 +11,8 @@ import { GroupChips } from '../features/groups/GroupChips';
 import { MemoEditor } from '../features/postDetail/MemoEditor';
 import { PostBody } from '../features/postDetail/PostBody';
 import { useMarkViewed } from '../features/postDetail/useMarkViewed';
-import { usePost, useToggleFavourite } from '../features/posts/postQueries';
+import { usePost } from '../features/posts/postQueries';
+import { useToggleFavourite } from '../features/posts/useToggleFavourite';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'>) {

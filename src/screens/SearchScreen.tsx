@@ -27,7 +27,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
   const openGroupPicker = () => navigation.navigate('GroupPicker', { groupId: group?.id });
 
   const content = hasCriteria ? (
-    <SearchResults filter={{ searchTerms, isFavourite, hasMedia, groupId: group?.id }} />
+    <SearchResults
+      searchTerms={searchTerms}
+      isFavourite={isFavourite}
+      hasMedia={hasMedia}
+      groupId={group?.id}
+    />
   ) : (
     <EmptyListView
       icon={Search}

@@ -3,6 +3,14 @@ import { getPostRows } from './flows/locators';
 import { expect, test } from './support/fixtures';
 import { LIBRARY_POSTS } from '../../dev/samples/libraryPosts';
 
+test('opens with the field focused', async ({ page, phone }) => {
+  await phone.launch({ library: 'samples' });
+
+  await pressButton(page, 'Search posts, authors and memos');
+
+  await expect(page.getByRole('textbox', { name: 'Search' })).toBeFocused();
+});
+
 test('highlights a full-width match for a half-width query', async ({ page, phone }) => {
   await phone.launch({ library: 'samples' });
 

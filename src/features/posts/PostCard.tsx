@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { AuthorLine } from './AuthorLine';
 import { FavouriteMark } from './FavouriteMark';
 import { listPostBadges } from './postBadges';
-import { useToggleFavourite } from './postQueries';
+import { useToggleFavourite } from './useToggleFavourite';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Stack';
 import { PressableSurface } from '../../components/Surface';

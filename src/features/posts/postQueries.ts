@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { setFavourite } from '../../database/postEdits';
 import { countFavourites, listPosts, type PostFilter } from '../../database/postLists';
 import { findPost } from '../../database/postReads';
 import { getDeletionSize } from '../../database/storageUsage';
 import type { PostSummary } from '../../domain/post';
-import { useLibraryMutation } from '../library/useLibraryMutation';
 import { useLibraryQuery } from '../library/useLibraryQuery';
 import { usePagedQuery } from '../library/usePagedQuery';
 
@@ -21,17 +20,12 @@ export function usePosts(filter: PostFilter) {
   );
 }
 
-export function useToggleFavourite() {
-  return useLibraryMutation(({ database }, post: PostSummary) =>
-    setFavourite(database, post.id, !post.isFavourite),
-  ).mutate;
-}
-
-/** Not reloaded after a write, so that a closing confirmation keeps its figures. */
+/** Read once per mount, so that a closing confirmation keeps its figures. */
 export function useDeletionSize(postIds: string[]) {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['deletionSize', postIds],
+    // Thousands of ids in the key would be hashed on every progress update.
+    queryKey: ['deletionSize', useId()],
     queryFn: () => getDeletionSize(database, postIds),
     throwOnError: true,
   }).data;

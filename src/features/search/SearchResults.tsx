@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 
 import { SearchResultRow } from './SearchResultRow';
 import { useSearchResults } from './useSearch';
@@ -6,7 +7,8 @@ import { EmptyListView } from '../../components/EmptyListView';
 import type { PostFilter } from '../../database/postLists';
 import { PagedList } from '../library/PagedList';
 
-export function SearchResults({ filter }: { filter: PostFilter }) {
+/** Memoised, so that a keystroke re-renders the field and not the list. */
+export const SearchResults = memo(function SearchResultsContent(filter: PostFilter) {
   return (
     <PagedList
       pages={useSearchResults(filter)}
@@ -21,4 +23,4 @@ export function SearchResults({ filter }: { filter: PostFilter }) {
       }
     />
   );
-}
+});

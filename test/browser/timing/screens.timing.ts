@@ -60,6 +60,7 @@ test('typing a search', async ({ page }) => {
     }
   });
   printTimings('Last keystroke to results', resultTimings);
+  // The observer reports only keystrokes that take 16 ms or more.
   printTimings('Keystroke to its frame', await page.evaluate(() => window.keystrokeDurations));
 });
 
