@@ -8,7 +8,10 @@ export const PORT = Number(process.env.TEST_PORT ?? 4173);
 /** `production` is for timing; it has none of React's warnings. */
 export const BUILD_MODE = process.env.BUILD_MODE ?? 'development';
 
-export const VIEWPORT = { width: Number(process.env.VIEWPORT_WIDTH ?? 390), height: 844 };
+export const VIEWPORT = {
+  width: Number(process.env.VIEWPORT_WIDTH ?? 390),
+  height: Number(process.env.VIEWPORT_HEIGHT ?? 844),
+};
 
 /** The app's text size preference: `small`, `standard`, `large` or `largest`. */
 export const TEXT_SIZE = process.env.TEXT_SIZE;

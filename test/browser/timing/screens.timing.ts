@@ -1,7 +1,7 @@
 import { measureResponseMs, printTimings, withThrottledCpu } from './measure';
 import { openStorage, pressButton, searchPosts, swipeRow } from '../flows/actions';
 import { getButton, getPostRows } from '../flows/locators';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { waitForStableScreen } from '../support/waitForStableScreen';
 
 const RUN_COUNT = 7;
@@ -92,7 +92,11 @@ test('toggling a favourite after scrolling 1,000 rows', async ({ page }) => {
   const timings = [];
   await withThrottledCpu(page, async () => {
     for (let run = 0; run < RUN_COUNT; run++) {
-      await swipeRow(page, page.locator('#measured-row'));
+      // The throttled page can miss a synthetic drag, which is not part of the measurement.
+      await expect(async () => {
+        await swipeRow(page, page.locator('#measured-row'));
+        await expect(getButton(page, 'Delete')).toBeVisible({ timeout: 2000 });
+      }).toPass();
       const selector = '#measured-row [aria-label="Favourite"]';
       const isAbsent = (await page.locator(selector).count()) > 0;
       timings.push(
