@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { nullIfInvalid, validItemsOf } from './schemas';
 import type { MediaRecord, VideoVariant } from '../domain/postRecord';
 
-/** Stands in for missing dimensions, which only determine the layout. */
+/** The fallback for missing dimensions, which only determine the layout. */
 const DEFAULT_DIMENSIONS = { width: 1280, height: 720 };
 /** Well above X's four attachments and six carousel items. It bounds the downloads of one save. */
 const MAX_MEDIA_COUNT = 20;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { CardValuesSchema, getPollChoices } from './embedCard';
 import { parseMediaDetails, parseUnifiedCardMedia } from './embedMedia';
-import { EmbedTextSchema, getDisplayText } from './embedText';
+import { EmbedTextSchema, getEmbedText } from './embedText';
 import { buildPostUrl, getPostedAtFromId } from './postId';
 import { parseResponseValue } from './responses';
 import { HandleSchema, IdSchema, nullIfInvalid } from './schemas';
@@ -59,7 +59,7 @@ export function parseEmbedPost(json: unknown): PostRecord {
     sourcePostId: post.id_str,
     sourceUrl: buildPostUrl(post.user.screen_name, post.id_str),
     author: toAuthor(post.user),
-    text: getDisplayText(post),
+    text: getEmbedText(post),
     isTruncated: Boolean(post.note_tweet || post.article),
     isTextOnly: media === null,
     postedAt,
@@ -96,7 +96,7 @@ function toQuote(quotedPost: v.InferOutput<typeof QuotedPostSchema>): Quote {
   return {
     authorName: name,
     authorHandle: handle,
-    text: getDisplayText(quotedPost),
+    text: getEmbedText(quotedPost),
     sourceUrl: buildPostUrl(handle, quotedPost.id_str),
   };
 }

@@ -36,7 +36,7 @@ export const EmbedTextSchema = v.object({
 type EmbedText = v.InferOutput<typeof EmbedTextSchema>;
 
 /** Returns the text as X displays it. An Article is its title, a blank line and its preview. */
-export function getDisplayText(post: EmbedText): string {
+export function getEmbedText(post: EmbedText): string {
   const text = expandVisibleText(post);
   const articleParagraphs = [post.article?.title, post.article?.preview_text]
     .map(paragraph => paragraph?.trim())

@@ -1,7 +1,7 @@
 /** Ids above this one, assigned since November 2010, contain their creation time. */
 const LAST_SEQUENTIAL_ID = 29_700_859_247;
-const ID_EPOCH_MS = 1_288_834_974_657;
-const IDS_PER_MS = 2 ** 22;
+export const ID_EPOCH_MS = 1_288_834_974_657;
+export const IDS_PER_MS = 2 ** 22;
 
 /** `handle` is optional because X resolves a post by its id alone. */
 export function buildPostUrl(handle: string | null, postId: string): string {

@@ -1,15 +1,10 @@
 import { commitPendingFiles, insertExpiredFiles } from './pendingFiles';
 import { createPlaceholders, insertRow } from './sql';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import type { SqlExecutor } from '../services/database';
 
-export interface Icon {
-  url: string;
-  fileName: string;
-  bytes: number;
-}
-
 /** Returns the file name to refer to. If the URL is already stored, `icon`'s file stays pending. */
-export async function upsertIcon(transaction: SqlExecutor, icon: Icon): Promise<string> {
+export async function upsertIcon(transaction: SqlExecutor, icon: DownloadedFile): Promise<string> {
   const [storedIcon] = await transaction.execute<{ file_name: string }>(
     'SELECT file_name FROM icons WHERE url = ?',
     [icon.url],

@@ -1,5 +1,6 @@
 import { commitPendingFiles, insertExpiredFiles } from './pendingFiles';
 import { createPlaceholders, insertRow, updateRow } from './sql';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import { getStoredFileNames, type MediaItem } from '../domain/post';
 import type { SqlExecutor } from '../services/database';
 
@@ -91,7 +92,7 @@ export async function insertMediaItems(
 export async function markVideoSaved(
   transaction: SqlExecutor,
   mediaId: string,
-  file: { url: string; fileName: string; bytes: number },
+  file: DownloadedFile,
 ): Promise<void> {
   await commitPendingFiles(transaction, [file.fileName]);
   await updateRow(transaction, 'media', mediaId, {

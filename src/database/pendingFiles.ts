@@ -1,7 +1,8 @@
 import { createPlaceholders, insertRow } from './sql';
 import type { SqlExecutor } from '../services/database';
+import { MS_PER_DAY } from '../utils/time';
 
-const PENDING_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const PENDING_FILE_LIFETIME_MS = MS_PER_DAY;
 
 /** The `expires_at` of a row whose file may be deleted. No change of the clock can revive it. */
 const EXPIRED = 0;

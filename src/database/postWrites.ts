@@ -1,8 +1,9 @@
 import { deleteUnusedAuthors, upsertAuthor } from './authors';
-import { deleteUnusedIcons, type Icon, upsertIcon } from './icons';
+import { deleteUnusedIcons, upsertIcon } from './icons';
 import { insertMediaItems, markMediaRemoved } from './mediaItems';
 import { refreshSearchText } from './postEdits';
 import { createPlaceholders, insertRow, updateRow } from './sql';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import type { MediaItem, Post } from '../domain/post';
 import type { PostRecord } from '../domain/postRecord';
 import type { SqlExecutor } from '../services/database';
@@ -11,7 +12,7 @@ import { createId } from '../utils/createId';
 /** A record with its downloaded files, which are still pending. */
 export interface PostContent {
   record: PostRecord;
-  icon: Icon | null;
+  icon: DownloadedFile | null;
   media: MediaItem[];
 }
 

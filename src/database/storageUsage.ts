@@ -26,6 +26,10 @@ export function getStorageTotals(executor: SqlExecutor): Promise<StorageTotals> 
   );
 }
 
+export function sumStorageTotals({ imageBytes, videoBytes }: StorageTotals): number {
+  return imageBytes + videoBytes;
+}
+
 interface IconUsageRow {
   file_name: string;
   bytes: number;

@@ -1,6 +1,7 @@
 import { MAX_GROUP_NAME_LENGTH } from './limits';
 import { normalizeSearchText } from './searchText';
 import { exceedsCodePoints } from '../utils/codePoints';
+import { collapseWhitespace } from '../utils/collapseWhitespace';
 
 export type GroupErrorKind = 'EmptyName' | 'NameTooLong' | 'DuplicateName' | 'QuotaFull';
 
@@ -24,7 +25,7 @@ export function parseGroupName(input: string): { name: string; normalizedName: s
       `name must have at most ${MAX_GROUP_NAME_LENGTH} code points`,
     );
   }
-  const normalizedName = normalizeSearchText(name).replace(/\s+/g, ' ').trim();
+  const normalizedName = collapseWhitespace(normalizeSearchText(name));
   if (normalizedName === '') {
     throw new GroupError('EmptyName', 'name must have a visible character');
   }

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from './searchText';
+import { collapseWhitespace } from '../utils/collapseWhitespace';
 
 const EMOJI =
   /[#*\d]\uFE0F?\u20E3|\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/gu;
@@ -37,8 +38,4 @@ function normalizePostText(text: string): string {
 /** Removes the matches of `ignoredPattern`, whitespace and ellipses. */
 function compactText(text: string, ignoredPattern: RegExp): string {
   return text.replace(ignoredPattern, '').replace(/\s+/g, '').replaceAll('...', '');
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }

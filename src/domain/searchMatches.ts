@@ -1,5 +1,6 @@
 import { normalizeSearchText } from './searchText';
-import { alignToCharacter } from '../utils/codePoints';
+import { alignToCharacter } from '../utils/alignToCharacter';
+import { collapseWhitespace } from '../utils/collapseWhitespace';
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 240;
@@ -83,6 +84,6 @@ export function createExcerpt(text: string, terms: string[]): string | null {
   const wordStart = leadStart + text.slice(leadStart, matchStart).search(/\s/) + 1;
   const start = leadStart === 0 ? 0 : wordStart;
   const end = alignToCharacter(text, start + EXCERPT_LENGTH);
-  const excerpt = text.slice(start, end).replace(/\s+/g, ' ').trim();
+  const excerpt = collapseWhitespace(text.slice(start, end));
   return `${start > 0 ? '…' : ''}${excerpt}${end < text.length ? '…' : ''}`;
 }

@@ -1,5 +1,5 @@
-import type { DownloadedFile } from './downloadFile';
 import type { VideoResult } from './downloadVideos';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import type { MediaItem } from '../domain/post';
 import type { MediaRecord } from '../domain/postRecord';
 import { createId } from '../utils/createId';

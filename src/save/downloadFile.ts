@@ -1,5 +1,6 @@
 import { createChildController } from './abortControllers';
 import { throwIfCancelled } from '../domain/cancellation';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import { DOWNLOAD_IDLE_TIMEOUT_MS } from '../domain/limits';
 import { SaveError } from '../domain/saveError';
 import type { ReserveFileName } from '../mediaFiles/withPendingFiles';
@@ -11,12 +12,6 @@ export interface DownloadContext {
   fileStore: FileStore;
   reserveFileName: ReserveFileName;
   signal: AbortSignal | undefined;
-}
-
-export interface DownloadedFile {
-  url: string;
-  fileName: string;
-  bytes: number;
 }
 
 interface FileRequest {

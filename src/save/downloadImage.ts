@@ -1,9 +1,5 @@
-import {
-  type DownloadContext,
-  type DownloadedFile,
-  downloadFile,
-  HttpStatusError,
-} from './downloadFile';
+import { type DownloadContext, downloadFile, HttpStatusError } from './downloadFile';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import { MAX_IMAGE_BYTES } from '../domain/limits';
 import { hasErrorKind, SaveError } from '../domain/saveError';
 

@@ -1,7 +1,8 @@
-import { type DownloadContext, type DownloadedFile, downloadFile } from './downloadFile';
+import { type DownloadContext, downloadFile } from './downloadFile';
 import type { ChooseVideoVariant, VideoProgress } from './saveOptions';
 import { getVideoByteLimit, selectVideoVariant, type VideoSelection } from './videoSelection';
 import { runUntilCancelled } from '../domain/cancellation';
+import type { DownloadedFile } from '../domain/downloadedFile';
 import type { VideoSkipReason } from '../domain/post';
 import type { VideoVariant } from '../domain/postRecord';
 import { hasErrorKind, SaveError, toSaveError } from '../domain/saveError';

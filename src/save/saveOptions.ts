@@ -23,6 +23,9 @@ export interface VideoPrompt {
 /** Resolves to the variant to download, or to null to skip the video. */
 export type ChooseVideoVariant = (prompt: VideoPrompt) => Promise<VideoVariant | null>;
 
+/** For a caller that cannot prompt. */
+export const skipVideo: ChooseVideoVariant = async () => null;
+
 export interface VideoProgress {
   videoIndex: number;
   videoCount: number;

@@ -1,4 +1,4 @@
-import { alignToCharacter } from './codePoints';
+import { alignToCharacter } from './alignToCharacter';
 
 /** Blank lines start the next block, because some platforms draw no trailing one. */
 const UP_TO_LAST_LINE_BREAK = /^.*[^\n](?=\n)/s;
