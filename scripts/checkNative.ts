@@ -1,4 +1,4 @@
-// Checks what can be checked of the phone builds without Xcode or the Android SDK.
+// Runs the checks of the phone builds that do not need Xcode or the Android SDK.
 import { checkAndroidProject } from './nativeChecks/checkAndroidProject';
 import { checkAutolinking } from './nativeChecks/checkAutolinking';
 import { checkIosProject } from './nativeChecks/checkIosProject';

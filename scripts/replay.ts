@@ -7,11 +7,12 @@ import { createXPostSource } from '../src/api/xPostSource';
 import { createDatabase } from '../src/database/createDatabase';
 import { toSaveError } from '../src/domain/saveError';
 import { openLibrary } from '../src/mediaFiles/openLibrary';
+import { skipVideo } from '../src/save/saveOptions';
 import { savePost } from '../src/save/savePost';
-import { createFakeNetworkMonitor } from '../test/support/fakeDeviceServices';
+import { createFakeNetworkMonitor } from '../test/support/fakeNetworkMonitor';
 import { createMemoryFileStore } from '../test/support/memoryFileStore';
 
-/** Any valid link will do, because the pipeline stores the id that the response gives. */
+/** The id is arbitrary, because the pipeline stores the id that the response gives. */
 const POST_LINK = 'https://x.com/i/status/1';
 
 async function replayResponse(body: string) {
@@ -23,7 +24,7 @@ async function replayResponse(body: string) {
   };
   await openLibrary(services);
   try {
-    const post = await savePost(services, POST_LINK, { chooseVideoVariant: async () => null });
+    const post = await savePost(services, POST_LINK, { chooseVideoVariant: skipVideo });
     return {
       outcome: 'saved',
       text: post.text,

@@ -1,7 +1,7 @@
 import { delay } from './delay';
 import type { Billing, BillingResult } from '../../src/services/billing';
 
-export const FAKE_PRICE = '$4.99';
+const FAKE_PRICE = '$4.99';
 export const FAKE_RECEIPT_ID = 'fake-receipt-1';
 const SLOW_PRICE_DELAY_MS = 5_000;
 

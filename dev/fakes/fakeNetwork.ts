@@ -1,5 +1,6 @@
 import { delay } from './delay';
 import { type FakeDevice, isPaused, type PausePoint } from './fakeDevice';
+import { runUntilCancelled } from '../../src/domain/cancellation';
 import { SaveError } from '../../src/domain/saveError';
 
 const CHUNK_DURATIONS_MS = { normal: 60, slow: 600 };
@@ -17,11 +18,7 @@ export async function receiveChunk(
   const arrival = device
     .waitUntil(() => !state.isOnline || !isPaused(device, pausePoints))
     .then(() => waitForChunkDuration(device));
-  await Promise.race([arrival, waitForAbort(signal)]);
-
-  if (signal?.aborted) {
-    throw new SaveError('Cancelled', 'The request was aborted through its signal');
-  }
+  await runUntilCancelled(() => arrival, signal);
   if (!state.isOnline) {
     throw new SaveError('Offline', 'The request failed: isOnline is false');
   }
@@ -31,10 +28,4 @@ async function waitForChunkDuration({ state }: FakeDevice): Promise<void> {
   if (state.connectionSpeed !== 'instant') {
     await delay(CHUNK_DURATIONS_MS[state.connectionSpeed]);
   }
-}
-
-function waitForAbort(signal: AbortSignal | undefined): Promise<unknown> {
-  return signal?.aborted
-    ? Promise.resolve()
-    : new Promise(resolve => signal?.addEventListener('abort', resolve, { once: true }));
 }

@@ -1,6 +1,5 @@
 import type { SqlExecutor } from '../../src/services/database';
-
-export const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY } from '../../src/utils/time';
 
 /** Moves every post's saved and viewed times back by `dayCount` days. */
 export async function agePosts(executor: SqlExecutor, dayCount: number): Promise<void> {

@@ -1,18 +1,16 @@
+import { buildPostUrl, ID_EPOCH_MS, IDS_PER_MS } from '../../src/api/postId';
 import type { PostRecord } from '../../src/domain/postRecord';
-
-const SNOWFLAKE_EPOCH_MS = 1_288_834_974_657;
-const SNOWFLAKE_TIMESTAMP_FACTOR = 2n ** 22n;
 
 type RecordFields = Pick<PostRecord, 'author' | 'text' | 'postedAt'> & Partial<PostRecord>;
 
 /** Derives the id from `postedAt`, as X does, so each sample needs its own time. */
 export function createRecord(fields: RecordFields): PostRecord {
   const postedAt = new Date(fields.postedAt);
-  const elapsedMs = BigInt(postedAt.getTime() - SNOWFLAKE_EPOCH_MS);
-  const sourcePostId = String(elapsedMs * SNOWFLAKE_TIMESTAMP_FACTOR);
+  const elapsedMs = BigInt(postedAt.getTime() - ID_EPOCH_MS);
+  const sourcePostId = String(elapsedMs * BigInt(IDS_PER_MS));
   return {
     sourcePostId,
-    sourceUrl: `https://x.com/${fields.author.handle}/status/${sourcePostId}`,
+    sourceUrl: buildPostUrl(fields.author.handle, sourcePostId),
     isTruncated: false,
     isTextOnly: false,
     media: [],

@@ -1,15 +1,17 @@
+import { addAdBonusSlots, setProReceipt } from '../../src/database/entitlement';
 import { addPostsToGroup, createGroup } from '../../src/database/groups';
 import { setFavourite, setMemo } from '../../src/database/postEdits';
 import { updateRow } from '../../src/database/sql';
+import { AD_REWARD_SLOTS } from '../../src/domain/quota';
 import { deleteMedia } from '../../src/mediaFiles/deletion';
 import { savePost } from '../../src/save/savePost';
-import type { SqlExecutor } from '../../src/services/database';
 import type { SaveServices } from '../../src/services/services';
 import { FAKE_RECEIPT_ID } from '../fakes/fakeBilling';
 import { generateLibrary } from './generator/generateLibrary';
 import { GROUP_NAMES, LIBRARY_POSTS, type LibraryPost } from './libraryPosts';
-import { MS_PER_DAY } from './postTimes';
 import type { SampleFileName } from './sampleMedia';
+import { skipVideo } from '../../src/save/saveOptions';
+import { MS_PER_DAY } from '../../src/utils/time';
 
 export interface LibraryOptions {
   /** A number is the total post count: the samples, above generated posts. */
@@ -23,14 +25,7 @@ export interface LibraryOptions {
 const SAMPLES: LibraryPost[] = Object.values(LIBRARY_POSTS);
 
 function saveLink(services: SaveServices, link: string) {
-  return savePost(services, link, { chooseVideoVariant: async () => null });
-}
-
-async function writeEntitlement(executor: SqlExecutor, isPro: boolean, adBonusSlots: number) {
-  await executor.execute(
-    'UPDATE entitlement SET is_pro = ?, pro_receipt_id = ?, ad_bonus_slots = ?',
-    [Number(isPro), isPro ? FAKE_RECEIPT_ID : null, adBonusSlots],
-  );
+  return savePost(services, link, { chooseVideoVariant: skipVideo });
 }
 
 async function saveSamples(services: SaveServices, groupIdsByName: Map<string, string>) {
@@ -73,7 +68,7 @@ export async function seedLibrary(
   { library, savedLinks = [], isPro = false, adBonusSlots = 0 }: LibraryOptions,
 ): Promise<Map<string, SampleFileName>> {
   // Seeding as Pro allows a library over the free limit, as after a refund.
-  await writeEntitlement(services.database, true, 0);
+  await setProReceipt(services.database, FAKE_RECEIPT_ID);
   const generatedFiles =
     library === 'empty'
       ? new Map<string, SampleFileName>()
@@ -81,6 +76,9 @@ export async function seedLibrary(
   for (const link of savedLinks) {
     await saveLink(services, link);
   }
-  await writeEntitlement(services.database, isPro, adBonusSlots);
+  await setProReceipt(services.database, isPro ? FAKE_RECEIPT_ID : null);
+  for (let slotCount = 0; slotCount < adBonusSlots; slotCount += AD_REWARD_SLOTS) {
+    await addAdBonusSlots(services.database);
+  }
   return generatedFiles;
 }

@@ -1,7 +1,8 @@
 import { countAccounts, findAccount, listAccounts } from './accounts';
 import { PAGE_SIZE } from './sql';
+import { toTextOnlyRecord } from '../../dev/samples/sampleRecord';
 import { createTestServices } from '../../test/support/createTestServices';
-import { buildAuthor, buildRecord, toTextOnlyRecord } from '../../test/support/records';
+import { buildAuthor, buildRecord } from '../../test/support/records';
 import { saveRecord } from '../../test/support/saveRecord';
 import { buyPro } from '../entitlement/purchases';
 import { deletePosts } from '../mediaFiles/deletion';

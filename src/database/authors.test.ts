@@ -1,6 +1,6 @@
 import { getPost } from './postReads';
+import { countRows } from './sql';
 import { createTestServices } from '../../test/support/createTestServices';
-import { countRows } from '../../test/support/libraryState';
 import { buildAuthor, buildRecord } from '../../test/support/records';
 import { saveRecord } from '../../test/support/saveRecord';
 

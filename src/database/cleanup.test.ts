@@ -1,6 +1,7 @@
 import { listCleanupMatches, listSelectableMatchIds, summarizeCleanupMatches } from './cleanup';
 import { markPostViewed, setFavourite } from './postEdits';
 import { PAGE_SIZE } from './sql';
+import { advanceClock } from '../../test/support/advanceClock';
 import { createTestServices } from '../../test/support/createTestServices';
 import { DEFAULT_FILE_BYTES } from '../../test/support/memoryFileStore';
 import { buildImage, buildRecord, buildVideo } from '../../test/support/records';
@@ -18,11 +19,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-function advanceClock(dayCount) {
-  const now = Date.now() + dayCount * MS_PER_DAY;
-  jest.spyOn(Date, 'now').mockReturnValue(now);
-}
 
 function saveImagesOfSizes(...sizesInBytes) {
   const media = sizesInBytes.map(bytes => {
@@ -43,18 +39,18 @@ describe('the filter', () => {
   it('notViewedDays counts from the last view', async () => {
     const [stalePost, viewedPost] = await saveTextPosts(services, 2);
     await markPostViewed(database, stalePost.id);
-    advanceClock(21);
+    advanceClock(21 * MS_PER_DAY);
     await markPostViewed(database, viewedPost.id);
-    advanceClock(179);
+    advanceClock(179 * MS_PER_DAY);
 
     expect(await listMatchIds({ notViewedDays: 180 })).toEqual([stalePost.id]);
   });
 
   it('notViewedDays counts from the save for a post that was never opened', async () => {
     const { id } = await saveRecord(services);
-    advanceClock(1);
+    advanceClock(MS_PER_DAY);
     await saveRecord(services);
-    advanceClock(29);
+    advanceClock(29 * MS_PER_DAY);
 
     expect(await listCleanupMatches(database, { notViewedDays: 30 }, 0)).toMatchObject([
       { id, lastViewedAt: null },
@@ -82,7 +78,7 @@ describe('the filter', () => {
     await saveImagesOfSizes(2 * MB);
     services.fileStore.setResponses(buildVideo('clip').variants[0].url, { bytes: 2 * MB });
     const matchingPost = await saveVideo();
-    advanceClock(40);
+    advanceClock(40 * MS_PER_DAY);
     await saveVideo();
 
     const filter = { notViewedDays: 30, hasVideo: true, minSizeMb: 1 };
@@ -127,7 +123,7 @@ describe('with more matches than one page', () => {
   beforeEach(async () => {
     await buyPro(database, services.billing);
     matchIds = (await saveTextPosts(services, PAGE_SIZE + 2)).map(post => post.id);
-    advanceClock(40);
+    advanceClock(40 * MS_PER_DAY);
     await saveRecord(services);
   });
 

@@ -1,6 +1,6 @@
 import { createDatabase } from './createDatabase';
+import { countRows } from './sql';
 import { createAndroidSqlConnection } from '../../test/support/androidSqlConnection';
-import { countRows } from '../../test/support/libraryState';
 
 const INSERT_AUTHOR = "INSERT INTO authors (id, handle) VALUES ('1', 'a')";
 

@@ -2,8 +2,8 @@ import { findGroupSummary, listGroupSummaries } from './groupLists';
 import { createGroup, deleteGroup } from './groups';
 import { PAGE_SIZE } from './sql';
 import { createTestServices } from '../../test/support/createTestServices';
-import { buildImage, buildImages, buildRecord, buildVideo } from '../../test/support/records';
-import { saveRecord } from '../../test/support/saveRecord';
+import { buildImage, buildImages, buildVideo } from '../../test/support/records';
+import { saveMedia } from '../../test/support/saveRecord';
 import { buyPro } from '../entitlement/purchases';
 import { deleteMedia } from '../mediaFiles/deletion';
 
@@ -15,8 +15,6 @@ beforeEach(async () => {
   database = services.database;
 });
 
-const saveMedia = media => saveRecord(services, buildRecord({ media }));
-
 async function getCoversOfNewGroup(posts) {
   const postIds = posts.map(post => post.id);
   const groupId = await createGroup(database, 'Bread', postIds);
@@ -25,8 +23,8 @@ async function getCoversOfNewGroup(posts) {
 
 describe('group summaries', () => {
   it('are oldest first, each with its own count and covers', async () => {
-    const imagePost = await saveMedia([buildImage('a')]);
-    const textPost = await saveMedia([]);
+    const imagePost = await saveMedia(services, [buildImage('a')]);
+    const textPost = await saveMedia(services, []);
     await createGroup(database, 'Soup', [imagePost.id, textPost.id]);
     await createGroup(database, 'Bread');
 
@@ -58,7 +56,7 @@ describe('the covers of a group', () => {
   it('are the first image of each of the three latest posts', async () => {
     const newestFirst = [];
     while (newestFirst.length < 4) {
-      newestFirst.unshift(await saveMedia(buildImages(2)));
+      newestFirst.unshift(await saveMedia(services, buildImages(2)));
     }
 
     expect(await getCoversOfNewGroup(newestFirst)).toEqual(
@@ -67,7 +65,7 @@ describe('the covers of a group', () => {
   });
 
   it('show a video as its thumbnail', async () => {
-    const post = await saveMedia([buildVideo('clip')]);
+    const post = await saveMedia(services, [buildVideo('clip')]);
 
     expect(await getCoversOfNewGroup([post])).toEqual([post.media[0].thumbnailFileName]);
   });
@@ -75,14 +73,18 @@ describe('the covers of a group', () => {
   it('use the second item of a post whose first item has no picture', async () => {
     const video = buildVideo('clip');
     services.fileStore.setResponses(video.thumbnailUrl, { status: 404 });
-    const post = await saveMedia([video, buildImage('a')]);
+    const post = await saveMedia(services, [video, buildImage('a')]);
 
     expect(await getCoversOfNewGroup([post])).toEqual([post.media[1].fileName]);
   });
 
   it('skip later posts that have no stored picture', async () => {
-    const imagePost = await saveMedia([buildImage('a')]);
-    const laterPosts = [await saveMedia([]), await saveMedia([]), await saveMedia(buildImages(1))];
+    const imagePost = await saveMedia(services, [buildImage('a')]);
+    const laterPosts = [
+      await saveMedia(services, []),
+      await saveMedia(services, []),
+      await saveMedia(services, buildImages(1)),
+    ];
     await deleteMedia(services, [laterPosts[2].id]);
 
     expect(await getCoversOfNewGroup([imagePost, ...laterPosts])).toEqual([

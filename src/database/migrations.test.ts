@@ -5,10 +5,10 @@ import { getEntitlement } from './entitlement';
 import { listPosts } from './postLists';
 import { getPost } from './postReads';
 import { getSettings } from './settings';
+import { countRows } from './sql';
 import { getStorageTotals } from './storageUsage';
 import { createAndroidSqlConnection } from '../../test/support/androidSqlConnection';
 import { createTestServices } from '../../test/support/createTestServices';
-import { countRows } from '../../test/support/libraryState';
 
 const VERSION_1_SQL = readFileSync(
   require.resolve('../../test/fixtures/formatVersion1.sql'),

@@ -2,8 +2,8 @@ import { BATCH_SIZE } from './sql';
 import { getDeletionSize, getStorageTotals } from './storageUsage';
 import { createTestServices } from '../../test/support/createTestServices';
 import { DEFAULT_FILE_BYTES } from '../../test/support/memoryFileStore';
-import { buildImages, buildRecord, buildVideo } from '../../test/support/records';
-import { saveRecord } from '../../test/support/saveRecord';
+import { buildImages, buildVideo } from '../../test/support/records';
+import { saveMedia } from '../../test/support/saveRecord';
 
 let services;
 let database;
@@ -13,15 +13,13 @@ beforeEach(async () => {
   database = services.database;
 });
 
-const saveMedia = media => saveRecord(services, buildRecord({ media }));
-
 describe('the storage totals', () => {
   it('are zero for an empty library', async () => {
     expect(await getStorageTotals(database)).toEqual({ imageBytes: 0, videoBytes: 0 });
   });
 
   it('count the icon under images and the thumbnail of an unsaved video under videos', async () => {
-    await saveMedia([...buildImages(2), buildVideo('clip', [900])]);
+    await saveMedia(services, [...buildImages(2), buildVideo('clip', [900])]);
 
     expect(await getStorageTotals(database)).toEqual({
       imageBytes: 3 * DEFAULT_FILE_BYTES,
@@ -35,8 +33,8 @@ describe('the deletion size of posts that share an icon', () => {
   let secondPost;
 
   beforeEach(async () => {
-    firstPost = await saveMedia([buildVideo('clip')]);
-    secondPost = await saveMedia(buildImages(1));
+    firstPost = await saveMedia(services, [buildVideo('clip')]);
+    secondPost = await saveMedia(services, buildImages(1));
   });
 
   it('excludes the icon while another post uses it', async () => {

@@ -59,7 +59,7 @@ describe('createExcerpt', () => {
     expect(getExcerpt(text, 'salt rye')).toBe('…considerably better rye flavour than salt');
   });
 
-  it('ends with an ellipsis when the text goes on', () => {
+  it('ends with an ellipsis when the text is longer', () => {
     expect(getExcerpt(`Rye ${'x'.repeat(1_000)}`, 'rye')).toMatch(/^Rye x{236}…$/);
   });
 

@@ -1,6 +1,6 @@
 import { buyPro, restorePro, syncEntitlement } from './purchases';
 import { FAKE_RECEIPT_ID } from '../../dev/fakes/fakeBilling';
-import { createTestServices, shutDown } from '../../test/support/createTestServices';
+import { createTestServices, shutDownServices } from '../../test/support/createTestServices';
 import { saveRecord, saveTextPosts } from '../../test/support/saveRecord';
 import {
   addAdBonusSlots,
@@ -65,7 +65,7 @@ describe('Pro', () => {
   });
 
   it('is kept after a restart without a connection to the store', async () => {
-    const restartedServices = await createTestServices(shutDown(services));
+    const restartedServices = await createTestServices(shutDownServices(services));
     billing.state.storeConnection = 'unreachable';
 
     await syncEntitlement(restartedServices.database, billing);
@@ -90,22 +90,36 @@ describe('Pro', () => {
 describe('a refund', () => {
   beforeEach(() => buyPro(database, billing));
 
-  it('keeps the posts beyond the limit and blocks a new one', async () => {
+  it('keeps the posts beyond the limit', async () => {
+    await saveTextPosts(services, 31);
+
+    await refundPro();
+
+    expect(await getPostQuota(database)).toEqual({ usedCount: 31, limit: 30 });
+  });
+
+  it('blocks a new post beyond the limit', async () => {
     await saveTextPosts(services, 31);
 
     await refundPro();
 
     await expect(saveRecord(services)).rejects.toMatchObject({ kind: 'QuotaFull' });
-    expect(await getPostQuota(database)).toEqual({ usedCount: 31, limit: 30 });
   });
 
-  it('keeps the groups beyond the limit and blocks a new one', async () => {
+  it('keeps the groups beyond the limit', async () => {
+    await Promise.all(['A', 'B', 'C', 'D'].map(name => createGroup(database, name)));
+
+    await refundPro();
+
+    expect(await getGroupQuota(database)).toEqual({ usedCount: 4, limit: 3 });
+  });
+
+  it('blocks a new group beyond the limit', async () => {
     await Promise.all(['A', 'B', 'C', 'D'].map(name => createGroup(database, name)));
 
     await refundPro();
 
     await expect(createGroup(database, 'E')).rejects.toMatchObject({ kind: 'QuotaFull' });
-    expect(await getGroupQuota(database)).toEqual({ usedCount: 4, limit: 3 });
   });
 
   it('keeps the slots that ads have earned', async () => {

@@ -1,18 +1,18 @@
 import { deleteMedia, deletePosts } from './deletion';
 import { createTestServices } from '../../test/support/createTestServices';
 import {
-  countRows,
   EMPTY_LIBRARY,
   findInconsistencies,
   getStorageTotal,
   readLibraryState,
 } from '../../test/support/libraryState';
 import { DEFAULT_FILE_BYTES } from '../../test/support/memoryFileStore';
-import { buildImages, buildRecord, buildVideo } from '../../test/support/records';
-import { saveRecord } from '../../test/support/saveRecord';
+import { buildImages, buildVideo } from '../../test/support/records';
+import { saveMedia, saveRecord } from '../../test/support/saveRecord';
 import { addPostsToGroup, createGroup } from '../database/groups';
 import { setMemo } from '../database/postEdits';
 import { getPost } from '../database/postReads';
+import { countRows } from '../database/sql';
 
 let services;
 let database;
@@ -21,10 +21,6 @@ beforeEach(async () => {
   services = await createTestServices();
   database = services.database;
 });
-
-function saveMedia(media) {
-  return saveRecord(services, buildRecord({ media }));
-}
 
 /** Inserts posts that each have their own author, icon and image. Saving them would take a minute. */
 async function insertPosts(count) {
@@ -53,7 +49,7 @@ async function insertPosts(count) {
 
 describe('deleteMedia', () => {
   it('lowers the storage total by the bytes of the images', async () => {
-    const post = await saveMedia(buildImages(3));
+    const post = await saveMedia(services, buildImages(3));
     const totalBefore = await getStorageTotal(database);
 
     await deleteMedia(services, [post.id]);
@@ -62,7 +58,10 @@ describe('deleteMedia', () => {
   });
 
   it('deletes videos and thumbnails, and keeps the icon', async () => {
-    const post = await saveMedia([buildVideo('saved', [10]), buildVideo('unsaved', [80])]);
+    const post = await saveMedia(services, [
+      buildVideo('saved', [10]),
+      buildVideo('unsaved', [80]),
+    ]);
 
     await deleteMedia(services, [post.id]);
 
@@ -70,7 +69,7 @@ describe('deleteMedia', () => {
   });
 
   it('keeps the text, author and memo', async () => {
-    const post = await saveMedia(buildImages(1));
+    const post = await saveMedia(services, buildImages(1));
     await setMemo(database, post.id, 'recipe idea');
 
     await deleteMedia(services, [post.id]);
@@ -86,18 +85,26 @@ describe('deleteMedia', () => {
 
 describe('deletePosts', () => {
   it('deletes the files, memberships, author and icon of the last post', async () => {
-    const post = await saveMedia([...buildImages(2), buildVideo('a')]);
+    const post = await saveMedia(services, [...buildImages(2), buildVideo('a')]);
     await addPostsToGroup(database, await createGroup(database, 'Baking'), [post.id]);
 
     await deletePosts(services, [post.id]);
 
     expect(await readLibraryState(services)).toEqual(EMPTY_LIBRARY);
+  });
+
+  it('keeps a group whose last post is deleted', async () => {
+    const post = await saveRecord(services);
+    await createGroup(database, 'Baking', [post.id]);
+
+    await deletePosts(services, [post.id]);
+
     expect(await countRows(database, 'post_groups')).toBe(1);
   });
 
   it('keeps another post of the same author whole', async () => {
-    const keptPost = await saveMedia(buildImages(1));
-    const deletedPost = await saveMedia(buildImages(1));
+    const keptPost = await saveMedia(services, buildImages(1));
+    const deletedPost = await saveMedia(services, buildImages(1));
 
     await deletePosts(services, [deletedPost.id]);
 
@@ -106,7 +113,7 @@ describe('deletePosts', () => {
   });
 
   it('ignores unknown and repeated ids', async () => {
-    const post = await saveMedia(buildImages(1));
+    const post = await saveMedia(services, buildImages(1));
 
     await deletePosts(services, [post.id, 'unknown', post.id]);
 

@@ -1,8 +1,8 @@
 import { deletePosts } from './deletion';
 import { collectGarbage } from './garbageCollection';
+import { advanceClock } from '../../test/support/advanceClock';
 import { createTestServices } from '../../test/support/createTestServices';
 import {
-  countRows,
   EMPTY_LIBRARY,
   findInconsistencies,
   readLibraryState,
@@ -11,8 +11,9 @@ import { buildImage, buildRecord } from '../../test/support/records';
 import { saveRecord } from '../../test/support/saveRecord';
 import { waitUntil } from '../../test/support/waitUntil';
 import { insertPendingFile } from '../database/pendingFiles';
+import { countRows } from '../database/sql';
 
-const HOUR_MS = 60 * 60 * 1000;
+const MS_PER_HOUR = 60 * 60 * 1000;
 const IMAGE = buildImage('a');
 const RECORD = buildRecord({ media: [IMAGE] });
 
@@ -24,11 +25,6 @@ beforeEach(async () => {
   fileStore = services.fileStore;
 });
 afterEach(() => jest.restoreAllMocks());
-
-function advanceClock(hourCount) {
-  const time = Date.now() + hourCount * HOUR_MS;
-  jest.spyOn(Date, 'now').mockReturnValue(time);
-}
 
 async function writeAbandonedFile() {
   await insertPendingFile(services.database, 'abandoned.jpg');
@@ -45,7 +41,7 @@ describe('collectGarbage', () => {
     [24, []],
   ])('%i hours after a file was journalled leaves %j', async (hourCount, fileNames) => {
     await writeAbandonedFile();
-    advanceClock(hourCount);
+    advanceClock(hourCount * MS_PER_HOUR);
 
     await collectGarbage(services);
 
@@ -69,7 +65,7 @@ describe('collectGarbage', () => {
     const deleteFile = failDeletions();
     await deletePosts(services, [post.id]);
     deleteFile.mockRestore();
-    advanceClock(-1_000);
+    advanceClock(-1_000 * MS_PER_HOUR);
 
     await collectGarbage(services);
 
@@ -106,7 +102,7 @@ describe('the pending files of a save', () => {
     const saving = saveRecord(services, RECORD);
     await waitUntil(() => fileStore.files.size === 2);
 
-    advanceClock(25);
+    advanceClock(25 * MS_PER_HOUR);
     await collectGarbage(services);
     resume();
 
@@ -140,7 +136,7 @@ describe('the pending files of a save', () => {
 
   it("are collected together with an earlier process's abandoned files", async () => {
     await writeAbandonedFile();
-    advanceClock(25);
+    advanceClock(25 * MS_PER_HOUR);
 
     await saveRecord(services, RECORD);
 

@@ -3,7 +3,7 @@ import { openLibrary } from './openLibrary';
 import {
   createTestServices,
   createUnopenedTestServices,
-  shutDown,
+  shutDownServices,
 } from '../../test/support/createTestServices';
 import { buildImages, buildRecord } from '../../test/support/records';
 import { saveRecord } from '../../test/support/saveRecord';
@@ -13,7 +13,7 @@ async function createDiskState({ userVersion = 1 } = {}) {
   const services = await createTestServices();
   await saveRecord(services, buildRecord({ media: buildImages(2) }));
   await services.database.execute(`PRAGMA user_version = ${userVersion}`);
-  return shutDown(services);
+  return shutDownServices(services);
 }
 
 describe('openLibrary', () => {
@@ -38,7 +38,7 @@ describe('openLibrary', () => {
       message: expect.stringContaining(message),
     });
 
-    expect(shutDown(services)).toEqual(diskState);
+    expect(shutDownServices(services)).toEqual(diskState);
   });
 
   it('rejects a newer database and changes no file', async () => {
@@ -47,7 +47,7 @@ describe('openLibrary', () => {
 
     await expect(openLibrary(services)).rejects.toBeInstanceOf(NewerDatabaseError);
 
-    expect(shutDown(services)).toEqual(diskState);
+    expect(shutDownServices(services)).toEqual(diskState);
   });
 
   it('keeps every media file when the database is missing', async () => {

@@ -11,7 +11,7 @@ import {
   buildRecord,
   buildVideo,
 } from '../../test/support/records';
-import { saveRecord } from '../../test/support/saveRecord';
+import { saveMedia, saveRecord } from '../../test/support/saveRecord';
 import { waitUntil } from '../../test/support/waitUntil';
 import { MAX_IMAGE_BYTES } from '../domain/limits';
 
@@ -27,10 +27,6 @@ beforeEach(async () => {
   fileStore = services.fileStore;
 });
 
-function saveMedia(media, options?) {
-  return saveRecord(services, buildRecord({ media }), options);
-}
-
 function countRequests(url) {
   return fileStore.requestedUrls.filter(requestedUrl => requestedUrl === url).length;
 }
@@ -39,7 +35,7 @@ describe('an image', () => {
   it.each([403, 404])('is saved at the large size when the original gives %i', async status => {
     fileStore.setResponses(ORIGINAL_URL, { status });
 
-    const post = await saveMedia([IMAGE]);
+    const post = await saveMedia(services, [IMAGE]);
 
     expect(fileStore.files.get(post.media[0].fileName).url).toBe(LARGE_URL);
   });
@@ -51,7 +47,7 @@ describe('an image', () => {
   ])('is retried after %s', async (_description, firstResponse) => {
     fileStore.setResponses(ORIGINAL_URL, firstResponse, { bytes: 20 });
 
-    const post = await saveMedia([IMAGE]);
+    const post = await saveMedia(services, [IMAGE]);
 
     expect(fileStore.files.get(post.media[0].fileName)).toEqual({ url: ORIGINAL_URL, bytes: 20 });
     expect(await findInconsistencies(services)).toEqual([]);
@@ -64,14 +60,14 @@ describe('an image', () => {
   ])('that always fails as %s is requested %i times', async (kind, requestCount) => {
     fileStore.failDownload(ORIGINAL_URL, kind);
 
-    await expect(saveMedia([IMAGE])).rejects.toMatchObject({ kind });
+    await expect(saveMedia(services, [IMAGE])).rejects.toMatchObject({ kind });
     expect(countRequests(ORIGINAL_URL)).toBe(requestCount);
   });
 
   it('is saved without a Content-Length', async () => {
     fileStore.setResponses(ORIGINAL_URL, { bytes: 700, announcedBytes: null });
 
-    expect((await saveMedia([IMAGE])).media[0].bytes).toBe(700);
+    expect((await saveMedia(services, [IMAGE])).media[0].bytes).toBe(700);
   });
 
   it.each([
@@ -89,7 +85,7 @@ describe('an image', () => {
   ])('that %s fails the save and leaves nothing', async (_description, response, kind) => {
     IMAGE.urls.forEach(url => fileStore.setResponses(url, response));
 
-    await expect(saveMedia([...buildImages(2), IMAGE])).rejects.toMatchObject({ kind });
+    await expect(saveMedia(services, [...buildImages(2), IMAGE])).rejects.toMatchObject({ kind });
     expect(await readLibraryState(services)).toEqual(EMPTY_LIBRARY);
   });
 
@@ -100,7 +96,7 @@ describe('an image', () => {
     'https://nottwimg.com/a.jpg',
     'file:///a.jpg',
   ])('at %s is not requested', async url => {
-    await expect(saveMedia([{ ...IMAGE, urls: [url] }])).rejects.toMatchObject({
+    await expect(saveMedia(services, [{ ...IMAGE, urls: [url] }])).rejects.toMatchObject({
       kind: 'MediaUnavailable',
     });
     expect(countRequests(url)).toBe(0);
@@ -111,7 +107,7 @@ describe('an optional image', () => {
   it('is the normal icon when the large icon is missing', async () => {
     fileStore.setResponses(LARGE_ICON_URL, { status: 404 });
 
-    const post = await saveMedia([]);
+    const post = await saveMedia(services, []);
 
     expect(fileStore.files.get(post.author.iconFileName).url).toBe(NORMAL_ICON_URL);
   });
@@ -122,7 +118,7 @@ describe('an optional image', () => {
       fileStore.setResponses(LARGE_ICON_URL, response);
       fileStore.setResponses(NORMAL_ICON_URL, response);
 
-      expect((await saveMedia([])).author.iconFileName).toBeNull();
+      expect((await saveMedia(services, [])).author.iconFileName).toBeNull();
     },
   );
 
@@ -130,7 +126,7 @@ describe('an optional image', () => {
     const video = buildVideo('a');
     fileStore.setResponses(video.thumbnailUrl, { status: 404 });
 
-    expect((await saveMedia([video])).media).toMatchObject([
+    expect((await saveMedia(services, [video])).media).toMatchObject([
       { state: 'saved', thumbnailFileName: null },
     ]);
   });
@@ -142,7 +138,7 @@ describe('parallel downloads', () => {
     const urls = [LARGE_ICON_URL, ...images.map(image => image.urls[0])];
     const resumeFunctions = urls.map(url => fileStore.pauseDownload(url));
 
-    const saving = saveMedia(images);
+    const saving = saveMedia(services, images);
     await waitUntil(() => fileStore.files.size === urls.length);
     resumeFunctions.forEach(resume => resume());
     await saving;
@@ -171,7 +167,7 @@ describe('parallel downloads', () => {
     fileStore.pauseDownload(video.variants[0].url);
     fileStore.failDownload(ORIGINAL_URL, 'Timeout');
 
-    const error = await saveMedia([video, IMAGE]).catch(reason => reason);
+    const error = await saveMedia(services, [video, IMAGE]).catch(reason => reason);
 
     expect([error.kind, error.details]).toEqual(['Timeout', {}]);
   });
@@ -179,7 +175,7 @@ describe('parallel downloads', () => {
   it('report the record first and then each saved image', async () => {
     const imageCounts = new Set();
 
-    await saveMedia(buildImages(3), {
+    await saveMedia(services, buildImages(3), {
       onProgress: progress => imageCounts.add(progress.savedImageCount),
     });
 

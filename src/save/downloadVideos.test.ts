@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-async function saveMedia(media, options?) {
+async function saveAndListMedia(media, options?) {
   return (await saveRecord(services, buildRecord({ media }), options)).media;
 }
 
@@ -32,9 +32,9 @@ describe('the real size of a video', () => {
   it('is recorded instead of the estimate', async () => {
     const video = serveVideo(buildVideo('a', [78]), { bytes: 20 * MB });
 
-    expect(await saveMedia([video], { chooseVideoVariant: chooseLargestVariant })).toMatchObject([
-      { state: 'saved', bytes: 20 * MB, chosenVariantUrl: video.variants[0].url },
-    ]);
+    expect(
+      await saveAndListMedia([video], { chooseVideoVariant: chooseLargestVariant }),
+    ).toMatchObject([{ state: 'saved', bytes: 20 * MB, chosenVariantUrl: video.variants[0].url }]);
   });
 
   it.each([60 * MB, null])(
@@ -42,7 +42,7 @@ describe('the real size of a video', () => {
     async announcedBytes => {
       const video = serveVideo(buildVideo('a', [40]), { bytes: 60 * MB, announcedBytes });
 
-      expect(await saveMedia([video])).toMatchObject([
+      expect(await saveAndListMedia([video])).toMatchObject([
         { state: 'notSaved', skipReason: 'overAutoLimit', thumbnailFileName: expect.any(String) },
       ]);
       expect(await findInconsistencies(services)).toEqual([]);
@@ -52,9 +52,9 @@ describe('the real size of a video', () => {
   it('may exceed the auto limit when the user chose the variant', async () => {
     const video = serveVideo(buildVideo('a', [55]), { bytes: 60 * MB });
 
-    expect(await saveMedia([video], { chooseVideoVariant: chooseLargestVariant })).toMatchObject([
-      { state: 'saved', bytes: 60 * MB },
-    ]);
+    expect(
+      await saveAndListMedia([video], { chooseVideoVariant: chooseLargestVariant }),
+    ).toMatchObject([{ state: 'saved', bytes: 60 * MB }]);
   });
 
   it.each([
@@ -64,18 +64,18 @@ describe('the real size of a video', () => {
     const video = serveVideo(buildVideo('a', [80]), { bytes: sizeMb * MB, announcedBytes: null });
     fileStore.setFreeBytes(freeMb * MB);
 
-    expect(await saveMedia([video], { chooseVideoVariant: chooseLargestVariant })).toMatchObject([
-      { state: 'notSaved', skipReason },
-    ]);
+    expect(
+      await saveAndListMedia([video], { chooseVideoVariant: chooseLargestVariant }),
+    ).toMatchObject([{ state: 'notSaved', skipReason }]);
   });
 
   it.each([
     [50, 'notSaved'],
     [null, 'saved'],
-  ])('of 60 MB leaves a GIF under the limit %s %s', async (limitMb, state) => {
+  ])('of 60 MB, for a GIF with the auto limit %s, gives the state %s', async (limitMb, state) => {
     await setAutoVideoLimit(services.database, limitMb);
 
-    expect(await saveMedia([serveVideo(buildGif('a'), { bytes: 60 * MB })])).toMatchObject([
+    expect(await saveAndListMedia([serveVideo(buildGif('a'), { bytes: 60 * MB })])).toMatchObject([
       { isGif: true, state },
     ]);
   });
@@ -86,7 +86,7 @@ describe('several videos', () => {
     const videos = [buildVideo('a', [80]), buildVideo('b', [90])];
     const chooseVideoVariant = jest.fn(chooseLargestVariant);
 
-    const media = await saveMedia(videos, { chooseVideoVariant });
+    const media = await saveAndListMedia(videos, { chooseVideoVariant });
 
     expect(chooseVideoVariant.mock.calls).toMatchObject([
       [{ videoIndex: 0, videoCount: 2, thumbnailFileName: media[0].thumbnailFileName }],
@@ -97,19 +97,19 @@ describe('several videos', () => {
   it('share the free space', async () => {
     fileStore.setFreeBytes(270 * MB);
 
-    const media = await saveMedia([buildVideo('a', [40]), buildVideo('b', [40])]);
+    const media = await saveAndListMedia([buildVideo('a', [40]), buildVideo('b', [40])]);
 
     expect(media.map(item => item.skipReason)).toEqual([null, 'overFreeSpace']);
   });
 
-  it('get back the space of an abandoned download', async () => {
+  it('reuse the space of an aborted download', async () => {
     fileStore.setFreeBytes(240 * MB);
     const videos = [
       serveVideo(buildVideo('a', [10]), { bytes: 45 * MB, announcedBytes: null }),
       serveVideo(buildVideo('b', [10]), { bytes: 10 * MB }),
     ];
 
-    expect((await saveMedia(videos)).map(item => item.state)).toEqual(['notSaved', 'saved']);
+    expect((await saveAndListMedia(videos)).map(item => item.state)).toEqual(['notSaved', 'saved']);
   });
 });
 
@@ -123,7 +123,7 @@ describe('a video transfer', () => {
     async (response, kind) => {
       const media = [buildImage('a'), serveVideo(buildVideo('b'), response)];
 
-      await expect(saveMedia(media)).rejects.toMatchObject({
+      await expect(saveAndListMedia(media)).rejects.toMatchObject({
         kind,
         details: { isVideoFailure: true },
       });
@@ -136,7 +136,7 @@ describe('a video transfer', () => {
     const controller = new AbortController();
     fileStore.pauseDownload(video.variants[0].url);
 
-    const saving = saveMedia([video], { signal: controller.signal });
+    const saving = saveAndListMedia([video], { signal: controller.signal });
     await waitUntil(() => fileStore.files.size === 3);
     controller.abort();
 
@@ -149,7 +149,7 @@ describe('a video transfer', () => {
   it('is not started with skipVideos', async () => {
     const video = buildVideo('a');
 
-    const media = await saveMedia([video], { skipVideos: true });
+    const media = await saveAndListMedia([video], { skipVideos: true });
 
     expect(media).toMatchObject([{ state: 'notSaved', variants: video.variants }]);
     expect(fileStore.requestedUrls).not.toContain(video.variants[0].url);
@@ -161,7 +161,7 @@ describe('a video transfer', () => {
     fileStore.failDownload(image.urls[0]);
 
     await expect(
-      saveMedia([buildVideo('b', [80]), image], { chooseVideoVariant }),
+      saveAndListMedia([buildVideo('b', [80]), image], { chooseVideoVariant }),
     ).rejects.toThrow();
 
     expect(chooseVideoVariant).not.toHaveBeenCalled();
@@ -180,7 +180,7 @@ describe('a video transfer', () => {
     };
     const updates = new Set();
 
-    await saveMedia([video], {
+    await saveAndListMedia([video], {
       onProgress: progress => progress.video && updates.add(progress.video),
     });
 

@@ -1,22 +1,19 @@
 import { retryFullCopy } from './retryFullCopy';
+import { skipVideo } from './saveOptions';
+import { toTextOnlyRecord } from '../../dev/samples/sampleRecord';
 import { createTestServices } from '../../test/support/createTestServices';
 import {
-  countRows,
   EMPTY_LIBRARY,
   findInconsistencies,
   readLibraryState,
 } from '../../test/support/libraryState';
-import {
-  buildAuthor,
-  buildImages,
-  buildRecord,
-  toTextOnlyRecord,
-} from '../../test/support/records';
-import { saveRecord, skipVideo } from '../../test/support/saveRecord';
+import { buildAuthor, buildImages, buildRecord } from '../../test/support/records';
+import { saveRecord } from '../../test/support/saveRecord';
 import { waitUntil } from '../../test/support/waitUntil';
 import { addPostsToGroup, createGroup } from '../database/groups';
 import { setFavourite, setMemo, setPastedText } from '../database/postEdits';
 import { listPosts } from '../database/postLists';
+import { countRows } from '../database/sql';
 import { deletePosts } from '../mediaFiles/deletion';
 
 const FULL_RECORD = buildRecord({
@@ -36,13 +33,13 @@ beforeEach(async () => {
   services.postSource.setRecord(FULL_RECORD);
 });
 
-function retry(postId = post.id) {
+function runRetry(postId = post.id) {
   return retryFullCopy(services, postId, { chooseVideoVariant: skipVideo });
 }
 
 describe('retryFullCopy', () => {
   it('fills in the icon, media, links and poll', async () => {
-    expect(await retry()).toMatchObject({
+    expect(await runRetry()).toMatchObject({
       id: post.id,
       isTextOnly: false,
       text: FULL_RECORD.text,
@@ -60,7 +57,7 @@ describe('retryFullCopy', () => {
     await setPastedText(database, post.id, 'See all of it');
     await addPostsToGroup(database, await createGroup(database, 'Baking'), [post.id]);
 
-    expect(await retry()).toMatchObject({
+    expect(await runRetry()).toMatchObject({
       memo: 'recipe idea',
       isFavourite: true,
       text: 'See all of it',
@@ -70,7 +67,7 @@ describe('retryFullCopy', () => {
   });
 
   it('makes the new text searchable', async () => {
-    await retry();
+    await runRetry();
 
     expect(await listPosts(services.database, { searchTerms: ['RYE'] }, null)).toHaveLength(1);
   });
@@ -81,7 +78,7 @@ describe('retryFullCopy', () => {
     const author = buildAuthor({ iconUrls: ['https://pbs.twimg.com/new.jpg'] });
     services.postSource.setRecord({ ...record, author, isTextOnly: false });
 
-    await retry(postWithIcon.id);
+    await runRetry(postWithIcon.id);
 
     expect(await findInconsistencies(services)).toEqual([]);
   });
@@ -95,7 +92,7 @@ describe('retryFullCopy', () => {
     const stateBefore = await readLibraryState(services);
     arrangeFailure();
 
-    await expect(retry()).rejects.toMatchObject({ kind });
+    await expect(runRetry()).rejects.toMatchObject({ kind });
     expect(await readLibraryState(services)).toEqual(stateBefore);
   });
 
@@ -104,19 +101,19 @@ describe('retryFullCopy', () => {
     await saveRecord(services, original);
     services.postSource.setRecord(original, post.sourcePostId);
 
-    await expect(retry()).rejects.toMatchObject({ kind: 'Duplicate' });
+    await expect(runRetry()).rejects.toMatchObject({ kind: 'Duplicate' });
   });
 
   it('never refreshes a complete copy', async () => {
-    await retry();
+    await runRetry();
 
-    await expect(retry()).rejects.toMatchObject({ kind: 'PostChanged' });
+    await expect(runRetry()).rejects.toMatchObject({ kind: 'PostChanged' });
   });
 
   it('leaves nothing when the post is deleted meanwhile', async () => {
     const resume = services.fileStore.pauseDownload(FULL_RECORD.media[0].urls[0]);
 
-    const retrying = retry();
+    const retrying = runRetry();
     await waitUntil(() => services.fileStore.files.size === 3);
     await deletePosts(services, [post.id]);
     resume();

@@ -1,4 +1,5 @@
 import { retryVideos } from './retryVideos';
+import { skipVideo } from './saveOptions';
 import { createTestServices } from '../../test/support/createTestServices';
 import {
   EMPTY_LIBRARY,
@@ -6,12 +7,7 @@ import {
   readLibraryState,
 } from '../../test/support/libraryState';
 import { buildRecord, buildVideo } from '../../test/support/records';
-import {
-  chooseLargestVariant,
-  saveRecord,
-  saveTextPosts,
-  skipVideo,
-} from '../../test/support/saveRecord';
+import { chooseLargestVariant, saveRecord, saveTextPosts } from '../../test/support/saveRecord';
 import { getPost } from '../database/postReads';
 import { FREE_POST_LIMIT } from '../domain/quota';
 import { deleteMedia, deletePosts } from '../mediaFiles/deletion';
@@ -26,7 +22,7 @@ beforeEach(async () => {
   post = await saveRecord(services, buildRecord({ media: VIDEOS }));
 });
 
-function retry(chooseVideoVariant = chooseLargestVariant, signal?) {
+function runRetry(chooseVideoVariant = chooseLargestVariant, signal?) {
   return retryVideos(services, post.id, { chooseVideoVariant, signal });
 }
 
@@ -45,7 +41,7 @@ describe('retryVideos', () => {
   it('saves the unsaved videos after the original post is deleted', async () => {
     services.postSource.failFetch(post.sourcePostId, 'Deleted');
 
-    expect(await retry()).toEqual([]);
+    expect(await runRetry()).toEqual([]);
 
     expect(await getMediaStates()).toEqual(['saved', 'saved', 'saved']);
     expect(await findInconsistencies(services)).toEqual([]);
@@ -54,14 +50,14 @@ describe('retryVideos', () => {
   it('needs no free slot', async () => {
     await saveTextPosts(services, FREE_POST_LIMIT - 1);
 
-    await expect(retry()).resolves.toEqual([]);
+    await expect(runRetry()).resolves.toEqual([]);
   });
 
   it('reports a skipped video and saves the other', async () => {
     const skipFirst = prompt =>
       (prompt.videoIndex === 0 ? skipVideo : chooseLargestVariant)(prompt);
 
-    expect(await retry(skipFirst)).toEqual(['notSelected']);
+    expect(await runRetry(skipFirst)).toEqual(['notSelected']);
     expect(await getMediaStates()).toEqual(['saved', 'notSaved', 'saved']);
   });
 
@@ -72,7 +68,7 @@ describe('retryVideos', () => {
     const stateBefore = await readLibraryState(services);
     arrangeFailure();
 
-    await expect(retry()).rejects.toMatchObject({ kind });
+    await expect(runRetry()).rejects.toMatchObject({ kind });
     expect(await readLibraryState(services)).toEqual(stateBefore);
   });
 
@@ -80,7 +76,7 @@ describe('retryVideos', () => {
     const stateBefore = await readLibraryState(services);
     const controller = new AbortController();
 
-    const retrying = retry(
+    const retrying = runRetry(
       chooseAfter(() => controller.abort()),
       controller.signal,
     );
@@ -90,21 +86,21 @@ describe('retryVideos', () => {
   });
 
   it('leaves nothing when the post is deleted meanwhile', async () => {
-    const retrying = retry(chooseAfter(() => deletePosts(services, [post.id])));
+    const retrying = runRetry(chooseAfter(() => deletePosts(services, [post.id])));
 
     await expect(retrying).rejects.toMatchObject({ kind: 'PostChanged' });
     expect(await readLibraryState(services)).toEqual(EMPTY_LIBRARY);
   });
 
   it('does not restore media that is deleted meanwhile', async () => {
-    const retrying = retry(chooseAfter(() => deleteMedia(services, [post.id])));
+    const retrying = runRetry(chooseAfter(() => deleteMedia(services, [post.id])));
 
     await expect(retrying).rejects.toMatchObject({ kind: 'PostChanged' });
     expect(await getMediaStates()).toEqual(['removed', 'removed', 'removed']);
   });
 
   it('keeps one copy when it runs twice at once', async () => {
-    await Promise.allSettled([retry(), retry()]);
+    await Promise.allSettled([runRetry(), runRetry()]);
 
     expect(await getMediaStates()).toEqual(['saved', 'saved', 'saved']);
     expect(await findInconsistencies(services)).toEqual([]);

@@ -1,14 +1,15 @@
+import { skipVideo } from './saveOptions';
 import { savePost } from './savePost';
 import { createTestServices } from '../../test/support/createTestServices';
 import {
-  countRows,
   EMPTY_LIBRARY,
   findInconsistencies,
   readLibraryState,
 } from '../../test/support/libraryState';
 import { buildImage, buildImages, buildRecord, buildVideo } from '../../test/support/records';
-import { saveRecord, saveTextPosts, skipVideo } from '../../test/support/saveRecord';
+import { saveRecord, saveTextPosts } from '../../test/support/saveRecord';
 import { waitUntil } from '../../test/support/waitUntil';
+import { countRows } from '../database/sql';
 import { MAX_LINK_TEXT_LENGTH } from '../domain/limits';
 import { FREE_POST_LIMIT } from '../domain/quota';
 

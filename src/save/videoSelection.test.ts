@@ -3,7 +3,7 @@ import { buildVideo } from '../../test/support/records';
 import { BYTES_PER_MB as MB } from '../domain/limits';
 
 /** Selects among variants estimated at `estimatesMb`. By default a prompt is dismissed. */
-async function select(estimatesMb, overrides = {}) {
+async function runSelection(estimatesMb, overrides = {}) {
   const request = {
     variants: buildVideo('a', estimatesMb).variants,
     isGif: false,
@@ -25,7 +25,7 @@ describe('selectVideoVariant', () => {
   ])(
     'selects from %j MB the variant of %i MB without a prompt',
     async (estimatesMb, selectedMb) => {
-      expect(await select(estimatesMb)).toMatchObject({
+      expect(await runSelection(estimatesMb)).toMatchObject({
         selection: { variant: { estimatedBytes: selectedMb * MB }, autoLimitBytes: 50 * MB },
         prompt: undefined,
       });
@@ -33,7 +33,7 @@ describe('selectVideoVariant', () => {
   );
 
   it('selects a smaller variant when the free space requires it', async () => {
-    const { selection } = await select([40, 10], { freeBytes: 210 * MB });
+    const { selection } = await runSelection([40, 10], { freeBytes: 210 * MB });
 
     expect(selection.variant.estimatedBytes).toBe(10 * MB);
   });
@@ -49,11 +49,11 @@ describe('selectVideoVariant', () => {
     ],
     ['it is a retry', [1], { isRetry: true }, 'retry'],
   ])('prompts when %s', async (_description, estimatesMb, overrides, cause) => {
-    expect((await select(estimatesMb, overrides)).prompt.cause).toBe(cause);
+    expect((await runSelection(estimatesMb, overrides)).prompt.cause).toBe(cause);
   });
 
   it('gives the prompt the reason for each disabled variant', async () => {
-    const { prompt } = await select([501, 500, 100], { freeBytes: 300 * MB });
+    const { prompt } = await runSelection([501, 500, 100], { freeBytes: 300 * MB });
 
     expect(prompt.options.map(option => option.refusal)).toEqual([
       'overCap',
@@ -65,14 +65,14 @@ describe('selectVideoVariant', () => {
   it('does not apply the auto limit to the answer of a prompt', async () => {
     const promptForVariant = jest.fn(async ({ options }) => options[0].variant);
 
-    expect((await select([80], { promptForVariant })).selection.autoLimitBytes).toBeNull();
+    expect((await runSelection([80], { promptForVariant })).selection.autoLimitBytes).toBeNull();
   });
 
   it.each([
     [50, 'overAutoLimit'],
     [null, 'notSelected'],
   ])('records a dismissal under the limit %s as %s', async (autoVideoLimitMb, skipReason) => {
-    expect((await select([80], { autoVideoLimitMb })).selection).toEqual({ skipReason });
+    expect((await runSelection([80], { autoVideoLimitMb })).selection).toEqual({ skipReason });
   });
 
   it.each([
@@ -80,7 +80,7 @@ describe('selectVideoVariant', () => {
     [[900, 100], 299, 'overFreeSpace'],
     [[], 10_000, 'noVariant'],
   ])('skips %j MB with %i MB free as %s', async (estimatesMb, freeMb, skipReason) => {
-    expect(await select(estimatesMb, { freeBytes: freeMb * MB })).toEqual({
+    expect(await runSelection(estimatesMb, { freeBytes: freeMb * MB })).toEqual({
       selection: { skipReason },
       prompt: undefined,
     });
@@ -92,7 +92,7 @@ describe('selectVideoVariant', () => {
   ])(
     'selects a GIF under the limit %s without a prompt',
     async (autoVideoLimitMb, autoLimitBytes) => {
-      expect(await select([null], { isGif: true, autoVideoLimitMb })).toMatchObject({
+      expect(await runSelection([null], { isGif: true, autoVideoLimitMb })).toMatchObject({
         selection: { autoLimitBytes },
         prompt: undefined,
       });

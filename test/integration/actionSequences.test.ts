@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { toTextOnlyRecord } from '../../dev/samples/sampleRecord';
 import { getPostQuota } from '../../src/database/entitlement';
+import { findPostIdBySourceId } from '../../src/database/postReads';
 import { setAutoVideoLimit } from '../../src/database/settings';
 import { BYTES_PER_MB as MB } from '../../src/domain/limits';
 import { FREE_POST_LIMIT } from '../../src/domain/quota';
@@ -8,16 +10,9 @@ import { SaveError } from '../../src/domain/saveError';
 import { deleteMedia, deletePosts } from '../../src/mediaFiles/deletion';
 import { retryFullCopy } from '../../src/save/retryFullCopy';
 import { retryVideos } from '../../src/save/retryVideos';
-import { createTestServices, shutDown } from '../support/createTestServices';
+import { createTestServices, shutDownServices } from '../support/createTestServices';
 import { findInconsistencies } from '../support/libraryState';
-import {
-  buildAuthor,
-  buildGif,
-  buildImage,
-  buildRecord,
-  buildVideo,
-  toTextOnlyRecord,
-} from '../support/records';
+import { buildAuthor, buildGif, buildImage, buildRecord, buildVideo } from '../support/records';
 import { chooseLargestVariant, saveRecord, saveTextPosts } from '../support/saveRecord';
 
 const FREE_SLOT_COUNT = 3;
@@ -31,11 +26,6 @@ const RECORDS = [
 ].map((media, index) =>
   buildRecord({ media, author: buildAuthor({ handle: `user${index % 2}` }) }),
 );
-
-async function findPostId({ database }, { sourcePostId }) {
-  const sql = 'SELECT id FROM posts WHERE source_post_id = ?';
-  return (await database.execute(sql, [sourcePostId]))[0]?.id ?? 'absent';
-}
 
 function setLastItemResponse({ fileStore }, { media }, response) {
   fileStore.setResponses(media.at(-1).urls?.[0] ?? media.at(-1).variants[0].url, response);
@@ -66,7 +56,8 @@ const ACTIONS = {
 async function runAction(services, [actionName, recordIndex]) {
   const record = RECORDS[recordIndex];
   try {
-    await ACTIONS[actionName](services, record, await findPostId(services, record));
+    const postId = await findPostIdBySourceId(services.database, record.sourcePostId);
+    await ACTIONS[actionName](services, record, postId ?? 'absent');
   } catch (error) {
     expect(error).toBeInstanceOf(SaveError);
     expect(error.kind).not.toBe('StorageFailure');
@@ -76,7 +67,7 @@ async function runAction(services, [actionName, recordIndex]) {
 it('keeps the files, the storage total and the quota consistent under any sequence of actions', async () => {
   const nearlyFullServices = await createTestServices();
   await saveTextPosts(nearlyFullServices, FREE_POST_LIMIT - FREE_SLOT_COUNT);
-  const diskState = shutDown(nearlyFullServices);
+  const diskState = shutDownServices(nearlyFullServices);
   const action = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(RECORDS.length - 1));
   const simultaneousActions = fc.array(action, { minLength: 1, maxLength: 3 });
   const sequence = fc.array(simultaneousActions, { minLength: 8, maxLength: 16 });
@@ -91,7 +82,7 @@ it('keeps the files, the storage total and the quota consistent under any sequen
         const { usedCount } = await getPostQuota(services.database);
         expect(usedCount).toBeLessThanOrEqual(FREE_POST_LIMIT);
       }
-      shutDown(services);
+      shutDownServices(services);
     }),
     { seed: 1, numRuns: 30 },
   );

@@ -1,21 +1,16 @@
+import { toTextOnlyRecord } from '../../dev/samples/sampleRecord';
 import { getPost } from '../../src/database/postReads';
 import { deleteMedia, deletePosts } from '../../src/mediaFiles/deletion';
 import { collectGarbage } from '../../src/mediaFiles/garbageCollection';
 import { retryFullCopy } from '../../src/save/retryFullCopy';
 import { retryVideos } from '../../src/save/retryVideos';
-import { createTestServices, shutDown } from '../support/createTestServices';
+import { MS_PER_DAY } from '../../src/utils/time';
+import { advanceClock } from '../support/advanceClock';
+import { createTestServices, shutDownServices } from '../support/createTestServices';
 import { interruptOperation } from '../support/interruption';
 import { findInconsistencies, findMissingFiles } from '../support/libraryState';
-import {
-  buildAuthor,
-  buildImage,
-  buildRecord,
-  buildVideo,
-  toTextOnlyRecord,
-} from '../support/records';
+import { buildAuthor, buildImage, buildRecord, buildVideo } from '../support/records';
 import { chooseLargestVariant, saveRecord } from '../support/saveRecord';
-
-const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 const STORED_RECORD = buildRecord({ media: [buildImage('a'), buildVideo('b', [80])] });
 const TEXT_RECORD = buildRecord({
@@ -35,7 +30,7 @@ beforeAll(async () => {
   const services = await createTestServices();
   storedPost = await saveRecord(services, STORED_RECORD);
   textOnlyPost = await saveRecord(services, toTextOnlyRecord(TEXT_RECORD));
-  initialDiskState = shutDown(services);
+  initialDiskState = shutDownServices(services);
 });
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
@@ -62,7 +57,7 @@ async function describePosts({ database, fileStore }) {
 }
 
 async function collectGarbageAfterExpiry(services) {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + TWO_DAYS_MS);
+  const clock = advanceClock(2 * MS_PER_DAY);
   await collectGarbage(services);
   clock.mockRestore();
 }
@@ -73,12 +68,12 @@ async function runInterrupted(action, operationIndex, mode) {
   const { killed, operations } = interruptOperation(services, operationIndex, mode);
   const [{ status }] = await Promise.allSettled([Promise.race([action(services), killed])]);
 
-  const restarted = await createTestServices(shutDown(services));
+  const restarted = await createTestServices(shutDownServices(services));
   const missingFiles = await findMissingFiles(restarted);
   await collectGarbageAfterExpiry(restarted);
   const problems = [...missingFiles, ...(await findInconsistencies(restarted))];
   const posts = await describePosts(restarted);
-  shutDown(restarted);
+  shutDownServices(restarted);
   return { isRejected: status === 'rejected', operations, problems, posts };
 }
 

@@ -4,15 +4,16 @@ import { join } from 'node:path';
 
 import { buildEmbedUrl } from '../../src/api/embedEndpoint';
 import { buildOEmbedUrl } from '../../src/api/oEmbedEndpoint';
+import { countRows } from '../../src/database/sql';
 import { USER_AGENT } from '../../src/domain/appVersion';
 import { deletePosts } from '../../src/mediaFiles/deletion';
 import { retryFullCopy } from '../../src/save/retryFullCopy';
+import { skipVideo } from '../../src/save/saveOptions';
 import { savePost } from '../../src/save/savePost';
 import { createAndroidSqlConnection } from '../support/androidSqlConnection';
 import { createLoopbackServices } from '../support/createLoopbackServices';
-import { countRows, getStorageTotal } from '../support/libraryState';
+import { getStorageTotal } from '../support/libraryState';
 import { respondWith, startLoopbackServer } from '../support/loopbackServer';
-import { skipVideo } from '../support/saveRecord';
 import {
   buildEmbedPhoto,
   buildEmbedPost,
@@ -44,6 +45,14 @@ function servePost(...mediaDetails) {
   server.setRoute(EMBED_URL, respondWith(JSON.stringify(buildEmbedPost({ mediaDetails }))));
 }
 
+function serveTextOnlyPost() {
+  server.setRoute(EMBED_URL, respondWith('', 403));
+  server.setRoute(
+    buildOEmbedUrl('mika_bakes', POST_ID),
+    respondWith(JSON.stringify(buildOEmbed())),
+  );
+}
+
 /** Serves random bytes and returns them as hexadecimal text. */
 function serveFile(url, byteCount = 5_000) {
   const bytes = randomBytes(byteCount);
@@ -55,7 +64,7 @@ function readSavedFile(fileName) {
   return readFile(join(services.mediaDirectory, fileName), 'hex');
 }
 
-function save(options = {}) {
+function saveServedPost(options = {}) {
   const link = `https://x.com/mika_bakes/status/${POST_ID}?s=20`;
   return savePost(services, link, { chooseVideoVariant: skipVideo, ...options });
 }
@@ -76,7 +85,7 @@ describe('a save over HTTP', () => {
       serveFile(VIDEO_URL, 1_000_000),
     ];
 
-    const { author, media } = await save();
+    const { author, media } = await saveServedPost();
 
     const [image, video] = media;
     const fileNames = [
@@ -103,7 +112,7 @@ describe('a save over HTTP', () => {
       });
     }
 
-    await save();
+    await saveServedPost();
 
     expect(server.requests).toHaveLength(1 + fileUrls.length);
   });
@@ -111,7 +120,7 @@ describe('a save over HTTP', () => {
   it('identifies the app and sends no cookie or origin', async () => {
     servePost();
 
-    await save();
+    await saveServedPost();
 
     expect(server.requests[0].headers).toEqual({
       'user-agent': USER_AGENT,
@@ -127,25 +136,27 @@ describe('a save over HTTP', () => {
       response.end('cd', 'hex');
     });
 
-    const { media } = await save();
+    const { media } = await saveServedPost();
 
     expect(await readSavedFile(media[0].fileName)).toBe('abcd');
     expect(await readdir(services.mediaDirectory)).toEqual([media[0].fileName]);
   });
 
-  it('is text only after a 403, and complete after a retry', async () => {
-    server.setRoute(EMBED_URL, respondWith('', 403));
-    server.setRoute(
-      buildOEmbedUrl('mika_bakes', POST_ID),
-      respondWith(JSON.stringify(buildOEmbed())),
-    );
-    const textOnlyPost = await save();
+  it('is text only after a 403', async () => {
+    serveTextOnlyPost();
+
+    expect((await saveServedPost()).isTextOnly).toBe(true);
+  });
+
+  it('is completed by a retry once the embed endpoint responds', async () => {
+    serveTextOnlyPost();
+    const textOnlyPost = await saveServedPost();
     servePost(buildEmbedPhoto('a'));
     const expectedImage = serveFile(getImageUrl('a'));
 
     const post = await retryFullCopy(services, textOnlyPost.id, { chooseVideoVariant: skipVideo });
 
-    expect([textOnlyPost.isTextOnly, post.isTextOnly]).toEqual([true, false]);
+    expect(post.isTextOnly).toBe(false);
     expect(await readSavedFile(post.media[0].fileName)).toBe(expectedImage);
   });
 
@@ -153,14 +164,14 @@ describe('a save over HTTP', () => {
     servePost(buildEmbedVideo('clip'));
     [ICON_URL, THUMBNAIL_URL, VIDEO_URL].forEach(url => serveFile(url));
 
-    await deletePosts(services, [(await save()).id]);
+    await deletePosts(services, [(await saveServedPost()).id]);
 
     await expectEmptyLibrary();
   });
 });
 
 describe('a failed save over HTTP leaves nothing', () => {
-  const sendHalf = (response, onSent?) =>
+  const sendPartialBody = (response, onSent?) =>
     response.writeHead(200, { 'Content-Length': 8 }).write('half', onSent);
 
   beforeEach(() => {
@@ -175,26 +186,26 @@ describe('a failed save over HTTP leaves nothing', () => {
     [
       'a short image',
       getImageUrl('b'),
-      response => sendHalf(response, () => response.destroy()),
+      response => sendPartialBody(response, () => response.destroy()),
       'Offline',
     ],
   ])('after %s', async (_description, url, handler, kind) => {
     server.setRoute(url, handler);
 
-    await expect(save()).rejects.toMatchObject({ kind });
+    await expect(saveServedPost()).rejects.toMatchObject({ kind });
 
     await expectEmptyLibrary();
   });
 
   it.each([
     ['never responds', () => {}],
-    ['stalls in the body', sendHalf],
+    ['stalls in the body', sendPartialBody],
   ])('after the 20 s timeout when the server %s', async (_description, handler) => {
     server.setRoute(getImageUrl('b'), handler);
     const { download } = services.fileStore;
     services.fileStore.download = jest.fn(request => download({ ...request, idleTimeoutMs: 100 }));
 
-    await expect(save()).rejects.toMatchObject({ kind: 'Timeout' });
+    await expect(saveServedPost()).rejects.toMatchObject({ kind: 'Timeout' });
 
     expect(services.fileStore.download.mock.lastCall[0].idleTimeoutMs).toBe(20_000);
     await expectEmptyLibrary();
@@ -202,9 +213,13 @@ describe('a failed save over HTTP leaves nothing', () => {
 
   it('after a cancel during a download', async () => {
     const controller = new AbortController();
-    server.setRoute(getImageUrl('b'), response => sendHalf(response, () => controller.abort()));
+    server.setRoute(getImageUrl('b'), response =>
+      sendPartialBody(response, () => controller.abort()),
+    );
 
-    await expect(save({ signal: controller.signal })).rejects.toMatchObject({ kind: 'Cancelled' });
+    await expect(saveServedPost({ signal: controller.signal })).rejects.toMatchObject({
+      kind: 'Cancelled',
+    });
 
     await expectEmptyLibrary();
   });

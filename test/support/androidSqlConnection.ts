@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { compileFunction } from 'node:vm';
 import type { SqlJsStatic } from 'sql.js';
 
+import { bindLikeAndroid } from './bindLikeAndroid';
 import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
-import type { SqlConnection, SqlValue } from '../../src/services/database';
+import type { SqlConnection } from '../../src/services/database';
 
 /**
  * Evaluates the library outside Jest's sandbox, where its asm.js fails to link and runs several times
@@ -21,16 +22,9 @@ function loadLegacySqlJs(): SqlJsStatic {
 
 const legacySqlJs = loadLegacySqlJs();
 
-const TYPED_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)\s/i;
-
 export interface AndroidSqlConnection extends SqlConnection {
   /** Ends the connection as a killed process does, and returns the database file. */
   close(): Uint8Array;
-}
-
-/** Android binds typed values to INSERT, UPDATE and DELETE, and text to every other statement. */
-function bindLikeAndroid(sql: string, parameters: SqlValue[]): SqlValue[] {
-  return TYPED_STATEMENT.test(sql) ? parameters : parameters.map(value => String(value ?? ''));
 }
 
 /**

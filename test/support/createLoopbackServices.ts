@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createFakeNetworkMonitor } from './fakeDeviceServices';
+import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
 import type { LoopbackAddress } from './loopbackServer';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeHttpClient } from './nodeHttpClient';

@@ -1,17 +1,11 @@
 import { createAndroidSqlConnection } from './androidSqlConnection';
-import {
-  createFakeClipboard,
-  createFakeLinkOpener,
-  createFakeNetworkMonitor,
-  createFakePreferenceStore,
-} from './fakeDeviceServices';
+import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
 import { createFakePostSource } from './fakePostSource';
 import { createMemoryFileStore, type MemoryFile } from './memoryFileStore';
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createFakeRewardedAds } from '../../dev/fakes/fakeRewardedAds';
 import { createDatabase } from '../../src/database/createDatabase';
 import { openLibrary } from '../../src/mediaFiles/openLibrary';
-import type { Services } from '../../src/services/services';
 
 /** What survives the end of a process. */
 export interface DiskState {
@@ -24,18 +18,15 @@ export type TestServices = ReturnType<typeof createUnopenedTestServices>;
 /** `connection` is the one beneath `database`, for injecting failures. */
 export function createUnopenedTestServices({ databaseBytes, files }: DiskState = {}) {
   const connection = createAndroidSqlConnection(databaseBytes);
-  const services = {
+  return {
+    connection,
     database: createDatabase(connection),
     fileStore: createMemoryFileStore(new Map(files)),
     postSource: createFakePostSource(),
     networkMonitor: createFakeNetworkMonitor(),
-    clipboard: createFakeClipboard(),
-    linkOpener: createFakeLinkOpener(),
-    preferenceStore: createFakePreferenceStore(),
     billing: createFakeBilling(),
     rewardedAds: createFakeRewardedAds(),
-  } satisfies Services;
-  return { ...services, connection };
+  };
 }
 
 /** Returns fakes around a real, migrated database: online, on the free tier, and by default empty. */
@@ -46,6 +37,6 @@ export async function createTestServices(diskState?: DiskState): Promise<TestSer
 }
 
 /** Ends `services` as the end of the process would, rolling back an open transaction. */
-export function shutDown({ connection, fileStore }: TestServices): Required<DiskState> {
+export function shutDownServices({ connection, fileStore }: TestServices): Required<DiskState> {
   return { databaseBytes: connection.close(), files: new Map(fileStore.files) };
 }

@@ -29,7 +29,7 @@ export function interruptOperation(
     notifyKilled = resolve;
   });
 
-  async function intercept<Result>(name: string, runOperation: () => Promise<Result>) {
+  async function interceptOperation<Result>(name: string, runOperation: () => Promise<Result>) {
     if (isKilled) {
       return NEVER;
     }
@@ -50,9 +50,9 @@ export function interruptOperation(
 
   const { execute } = connection;
   const { download, deleteFile, getFreeBytes } = fileStore;
-  connection.execute = (sql, parameters) => intercept(sql, () => execute(sql, parameters));
-  fileStore.download = request => intercept('download', () => download(request));
-  fileStore.deleteFile = fileName => intercept('deleteFile', () => deleteFile(fileName));
-  fileStore.getFreeBytes = () => intercept('getFreeBytes', getFreeBytes);
+  connection.execute = (sql, parameters) => interceptOperation(sql, () => execute(sql, parameters));
+  fileStore.download = request => interceptOperation('download', () => download(request));
+  fileStore.deleteFile = fileName => interceptOperation('deleteFile', () => deleteFile(fileName));
+  fileStore.getFreeBytes = () => interceptOperation('getFreeBytes', getFreeBytes);
   return { killed, operations };
 }

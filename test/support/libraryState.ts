@@ -1,5 +1,5 @@
 import type { TestServices } from './createTestServices';
-import { getStorageTotals } from '../../src/database/storageUsage';
+import { getStorageTotals, sumStorageTotals } from '../../src/database/storageUsage';
 import type { SqlExecutor } from '../../src/services/database';
 
 const LIBRARY_TABLES = ['posts', 'media', 'authors', 'icons', 'group_memberships', 'pending_files'];
@@ -14,13 +14,8 @@ const UNUSED_ROWS_SQL = `SELECT id AS name FROM authors WHERE id NOT IN (SELECT 
   UNION ALL SELECT file_name FROM icons
     WHERE NOT EXISTS (SELECT 1 FROM posts WHERE icon_file_name = icons.file_name)`;
 
-export async function countRows(executor: SqlExecutor, table: string): Promise<number> {
-  return (await executor.execute(`SELECT 1 FROM ${table}`)).length;
-}
-
 export async function getStorageTotal(executor: SqlExecutor): Promise<number> {
-  const { imageBytes, videoBytes } = await getStorageTotals(executor);
-  return imageBytes + videoBytes;
+  return sumStorageTotals(await getStorageTotals(executor));
 }
 
 /** Returns every row and file of the library, for comparing two instants. */

@@ -1,3 +1,4 @@
+import { runUntilCancelled, throwIfCancelled } from '../../src/domain/cancellation';
 import { SaveError, type SaveErrorKind } from '../../src/domain/saveError';
 import type { DownloadRequest, DownloadResponse, FileStore } from '../../src/services/fileStore';
 
@@ -100,13 +101,8 @@ export function createMemoryFileStore(files = new Map<string, MemoryFile>()) {
 }
 
 async function waitUnlessAborted(signal: AbortSignal, pending?: Promise<unknown>): Promise<void> {
-  if (pending && !signal.aborted) {
-    await Promise.race([
-      pending,
-      new Promise(resolve => signal.addEventListener('abort', resolve)),
-    ]);
+  if (pending) {
+    await runUntilCancelled(() => pending, signal);
   }
-  if (signal.aborted) {
-    throw new SaveError('Cancelled', 'signal was aborted');
-  }
+  throwIfCancelled(signal);
 }

@@ -1,3 +1,4 @@
+import { buildPostUrl } from '../../src/api/postId';
 import { BYTES_PER_MB } from '../../src/domain/limits';
 import type {
   AuthorRecord,
@@ -24,7 +25,7 @@ export function buildRecord(overrides: Partial<PostRecord> = {}): PostRecord {
   const { sourcePostId = String(++lastSourcePostId), author = buildAuthor() } = overrides;
   return {
     sourcePostId,
-    sourceUrl: `https://x.com/${author.handle}/status/${sourcePostId}`,
+    sourceUrl: buildPostUrl(author.handle, sourcePostId),
     author,
     text: 'Fresh bread',
     isTruncated: false,
@@ -35,12 +36,6 @@ export function buildRecord(overrides: Partial<PostRecord> = {}): PostRecord {
     pollChoices: [],
     ...overrides,
   };
-}
-
-/** Returns `record` as oEmbed gives it. */
-export function toTextOnlyRecord(record: PostRecord): PostRecord {
-  const author = { ...record.author, sourceAuthorId: null, iconUrls: [] };
-  return { ...record, author, isTextOnly: true, media: [], quote: null, pollChoices: [] };
 }
 
 export function buildImage(name: string): ImageRecord {

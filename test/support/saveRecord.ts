@@ -1,11 +1,9 @@
 import type { TestServices } from './createTestServices';
 import { buildRecord } from './records';
 import type { Post } from '../../src/domain/post';
-import type { PostRecord } from '../../src/domain/postRecord';
-import type { ChooseVideoVariant, SaveOptions } from '../../src/save/saveOptions';
+import type { MediaRecord, PostRecord } from '../../src/domain/postRecord';
+import { type ChooseVideoVariant, type SaveOptions, skipVideo } from '../../src/save/saveOptions';
 import { savePost } from '../../src/save/savePost';
-
-export const skipVideo: ChooseVideoVariant = async () => null;
 
 export const chooseLargestVariant: ChooseVideoVariant = async ({ options }) =>
   options.find(option => option.refusal === null)?.variant ?? null;
@@ -18,6 +16,14 @@ export function saveRecord(
 ): Promise<Post> {
   services.postSource.setRecord(record);
   return savePost(services, record.sourceUrl, { chooseVideoVariant: skipVideo, ...options });
+}
+
+export function saveMedia(
+  services: TestServices,
+  media: MediaRecord[],
+  options?: Partial<SaveOptions>,
+): Promise<Post> {
+  return saveRecord(services, buildRecord({ media }), options);
 }
 
 export async function saveTextPosts(services: TestServices, count: number): Promise<Post[]> {

@@ -5,7 +5,7 @@ interface HostAppProps {
   onReturn?: () => void;
 }
 
-/** Stands for the browser from which a link is shared. */
+/** A mock of the browser from which a link is shared. */
 export function HostApp({ onReturn }: HostAppProps) {
   return (
     <div className="layer host-app">

@@ -1,5 +1,5 @@
 import type { Foreground } from './foreground';
-import { getStorageTotals } from '../../../src/database/storageUsage';
+import { getStorageTotals, sumStorageTotals } from '../../../src/database/storageUsage';
 import type { SqlValue } from '../../../src/services/database';
 import type { Services } from '../../../src/services/services';
 import type { BrowserStorage } from '../../fakes/browserStorage';
@@ -38,8 +38,7 @@ export function createPhoneControls({ device, storage, services, foreground }: P
     },
 
     async getStorageBytes() {
-      const { imageBytes, videoBytes } = await getStorageTotals(database);
-      return imageBytes + videoBytes;
+      return sumStorageTotals(await getStorageTotals(database));
     },
   };
 }

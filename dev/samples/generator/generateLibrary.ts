@@ -1,11 +1,11 @@
 import { createPlaceholders } from '../../../src/database/sql';
 import type { Database, SqlExecutor } from '../../../src/services/database';
 import { splitIntoChunks } from '../../../src/utils/splitIntoChunks';
-import { MS_PER_DAY } from '../postTimes';
 import type { SampleFileName } from '../sampleMedia';
 import { generateAuthor, generatePost } from './generatePost';
 import { createLibraryRows, type Row } from './libraryRows';
 import { createRandom } from './random';
+import { MS_PER_DAY } from '../../../src/utils/time';
 
 const POSTS_PER_AUTHOR = 12;
 const VIEWED_PROBABILITY = 0.6;

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-const ANDROID_TYPED_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)\s/i;
+import { bindLikeAndroid } from '../bindLikeAndroid';
 
 /** The native side of react-native-sqlite-storage, on an in-memory database. */
 export async function createFakeSqliteModule(platform) {
@@ -11,9 +11,7 @@ export async function createFakeSqliteModule(platform) {
     if (platform === 'ios') {
       return parameters.map(value => (typeof value === 'string' ? value.split('\0')[0] : value));
     }
-    return ANDROID_TYPED_STATEMENT.test(sql)
-      ? parameters
-      : parameters.map(value => String(value ?? ''));
+    return bindLikeAndroid(sql, parameters);
   }
 
   function executeStatement({ sql, params }) {
