@@ -4,6 +4,7 @@ import { useLibraryMaintenance } from './useLibraryMaintenance';
 import { useServices } from '../context/ServicesContext';
 import { NewerDatabaseError } from '../database/migrations';
 import { toSaveError } from '../domain/saveError';
+import { DISK_FULL_MESSAGE } from '../features/library/writeErrorNotice';
 import { openLibrary } from '../mediaFiles/openLibrary';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ErrorScreen } from '../screens/ErrorScreen';
@@ -18,7 +19,7 @@ function describeOpenError(error: Error) {
   }
   const advice =
     toSaveError(error).kind === 'DiskFull'
-      ? 'This phone is out of space. Free some and try again.'
+      ? DISK_FULL_MESSAGE
       : "Try again, or restart your phone. Don't uninstall Stillpost: that would erase the library.";
   return {
     title: "Your library couldn't be opened.",

@@ -9,9 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './Stack';
 import { ThemedText } from './ThemedText';
 import { useAndroidBack } from './useAndroidBack';
+import { useHasLasted } from './useHasLasted';
 import { useSheetMotion } from './useSheetMotion';
 import { CENTERED_COLUMN, CORNER, SPACE } from '../theme/tokens';
 import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
+
+/** A sheet can replace another, and the second tap of a double tap would press its button. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface BottomSheetProps {
   title: string;
@@ -45,6 +49,7 @@ export function BottomSheet({
     onDismissRequest !== undefined,
   );
   useAndroidBack(dismissSheet, useIsFocused());
+  const acceptsPresses = useHasLasted(DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <KeyboardAvoidingView
@@ -91,7 +96,7 @@ export function BottomSheet({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, !acceptsPresses && styles.inert]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -121,6 +126,7 @@ const themedStyles = defineThemedStyles(colors =>
       backgroundColor: colors.outlineStrong,
       opacity: 0.5,
     },
+    inert: { pointerEvents: 'none' },
     scrollView: { flexGrow: 0 },
     content: { gap: SPACE[12], paddingHorizontal: HORIZONTAL_PADDING },
     footer: { gap: SPACE[8], paddingHorizontal: HORIZONTAL_PADDING },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -11,7 +12,8 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
-  onCancel: () => void;
+  /** Replaces closing the sheet, for the Cancel button and for a dismissal. */
+  onCancel?: () => void;
   /** While true, the sheet cannot be dismissed. */
   isBusy?: boolean;
   children?: ReactNode;
@@ -27,15 +29,21 @@ export function ConfirmSheet({
   isBusy,
   children,
 }: ConfirmSheetProps) {
+  const navigation = useNavigation();
   return (
     <BottomSheet
       title={title}
       leading={<IconCircle icon={Trash} tone="error" size={44} />}
-      onDismissRequest={isBusy ? ignoreDismissRequest : undefined}
+      onDismissRequest={isBusy ? ignoreDismissRequest : onCancel}
       footer={
         <>
           <Button label={confirmLabel} variant="destructive" isBusy={isBusy} onPress={onConfirm} />
-          <Button label="Cancel" variant="neutral" isDisabled={isBusy} onPress={onCancel} />
+          <Button
+            label="Cancel"
+            variant="neutral"
+            isDisabled={isBusy}
+            onPress={onCancel ?? (() => navigation.goBack())}
+          />
         </>
       }
     >

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { PressableArea } from './PressableArea';
 import { SelectionMark } from './SelectionMark';
+import { Column, Row } from './Stack';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
-import { TitleBlock } from './TitleBlock';
 import { CONTROL_SIZE, CORNER, SPACE } from '../theme/tokens';
 import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
 
@@ -38,12 +38,23 @@ export function RadioRow({
       style={[styles.row, isSelected && styles.selected]}
     >
       {isDisabled ? <ThemedIcon icon={Ban} size={24} /> : <SelectionMark isSelected={isSelected} />}
-      <TitleBlock title={title} subtitle={subtitle} color={color} />
-      {detail !== undefined && (
-        <ThemedText variant="bodyStrong" color={color} style={styles.detail}>
-          {detail}
-        </ThemedText>
-      )}
+      <Column isFlexible>
+        <Row isSpaced wraps gap={0}>
+          <ThemedText variant="bodyStrong" color={color} style={styles.title}>
+            {title}
+          </ThemedText>
+          {detail !== undefined && (
+            <ThemedText variant="bodyStrong" color={color}>
+              {detail}
+            </ThemedText>
+          )}
+        </Row>
+        {subtitle !== undefined && (
+          <ThemedText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </ThemedText>
+        )}
+      </Column>
     </PressableArea>
   );
 }
@@ -65,6 +76,6 @@ const themedStyles = defineThemedStyles(colors =>
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
     // Not faded, because the subtitle says why the row is disabled.
     disabled: { borderColor: colors.outline, backgroundColor: 'transparent' },
-    detail: { maxWidth: '45%', textAlign: 'right' },
+    title: { flexShrink: 1, paddingRight: SPACE[8] },
   }),
 );

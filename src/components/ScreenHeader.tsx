@@ -8,6 +8,8 @@ import { Column, Row } from './Stack';
 import { ThemedText } from './ThemedText';
 import { CONTROL_SIZE, SPACE } from '../theme/tokens';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -23,6 +25,8 @@ export function BackButton() {
 
 export function ScreenHeader({ title, subtitle, variant = 'stack', actions }: ScreenHeaderProps) {
   const isTab = variant === 'tab';
+  // A blank line keeps every tab's title at the same height, also while its subtitle loads.
+  const caption = subtitle ?? (isTab ? NO_BREAK_SPACE : null);
   return (
     <Row style={styles.header}>
       {!isTab && <BackButton />}
@@ -35,12 +39,12 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', actions }: Sc
         >
           {title}
         </ThemedText>
-        {typeof subtitle === 'string' ? (
+        {typeof caption === 'string' ? (
           <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {subtitle}
+            {caption}
           </ThemedText>
         ) : (
-          subtitle
+          caption
         )}
       </Column>
       {actions}

@@ -16,6 +16,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      focusable
       bottomOffset={SPACE[32]}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}

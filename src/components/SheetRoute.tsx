@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useShowSnackbar } from './Snackbar';
-import { ANIMATION_DURATION_MS } from '../theme/tokens';
+import { TIMING } from '../theme/tokens';
 
 const HiddenFractionContext = createContext<SharedValue<number> | null>(null);
 
@@ -19,7 +19,7 @@ export function useSheetHiddenFraction(): SharedValue<number> {
 export function SheetRoute({ children }: { children: ReactNode }) {
   const hiddenFraction = useSharedValue(1);
   useEffect(() => {
-    hiddenFraction.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+    hiddenFraction.set(withTiming(0, TIMING));
   }, [hiddenFraction]);
 
   // A snackbar would cover the sheet's buttons.

@@ -1,27 +1,21 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContentPadding } from './ScreenLayout';
 import { Column, Row } from './Stack';
 import { Surface } from './Surface';
+import { useHasLasted } from './useHasLasted';
 import { CONTROL_SIZE, CORNER } from '../theme/tokens';
 import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
 
 /** Most local reads finish sooner, and a skeleton would only flash. */
-const DELAY_MS = 150;
+export const SKELETON_DELAY_MS = 150;
 
 const CARD_KEYS = [1, 2, 3, 4];
 
 export function SkeletonList() {
   const styles = useThemedStyles(themedStyles);
   const padding = useContentPadding();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isVisible = useHasLasted(SKELETON_DELAY_MS);
   if (!isVisible) {
     return null;
   }

@@ -18,7 +18,7 @@ import { useAppearance } from '../theme/appearance';
 import { type Tone, TONES } from '../theme/palettes';
 import { CORNER, SPACE } from '../theme/tokens';
 
-const ACTION_WIDTH = 84;
+const ACTION_WIDTH = 92;
 
 export interface RowAction {
   label: string;

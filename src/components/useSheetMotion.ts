@@ -4,9 +4,8 @@ import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useSheetHiddenFraction } from './SheetRoute';
-import { ANIMATION_DURATION_MS } from '../theme/tokens';
+import { TIMING } from '../theme/tokens';
 
-const TIMING = { duration: ANIMATION_DURATION_MS };
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 

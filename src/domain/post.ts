@@ -86,3 +86,8 @@ export function getAspectRatio({ width, height }: MediaItem): number {
 export function isCompleteCopy(post: PostSummary): boolean {
   return !post.isPartial && !post.isTextOnly && post.media.every(item => item.state === 'saved');
 }
+
+/** Returns the items that have a picture or a placeholder to show. */
+export function listVisibleMedia(post: PostSummary): MediaItem[] {
+  return post.media.filter(item => item.state !== 'removed');
+}

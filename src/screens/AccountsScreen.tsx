@@ -11,7 +11,7 @@ import { formatCount } from '../utils/format';
 export function AccountsScreen() {
   const accounts = useAccounts();
   const accountCount = useAccountCount();
-  const subtitle = accountCount === undefined ? ' ' : formatCount(accountCount, 'account');
+  const subtitle = accountCount === undefined ? null : formatCount(accountCount, 'account');
   return (
     <ScreenLayout header={<ScreenHeader variant="tab" title="Accounts" subtitle={subtitle} />}>
       <PagedList

@@ -72,7 +72,7 @@ export function AddPostsToGroupScreen({ navigation, route }: ScreenProps<'AddPos
             message={
               searchTerms.length > 0
                 ? 'No post outside this group matches your search.'
-                : 'Every post you have saved is already in this group.'
+                : 'There are no saved posts outside this group.'
             }
           />
         }

@@ -29,7 +29,7 @@ export function AllPostsScreen() {
           <ScreenHeader
             variant="tab"
             title="All posts"
-            subtitle={quota ? <PostCounter quota={quota} /> : ' '}
+            subtitle={quota && <PostCounter quota={quota} />}
             actions={
               <CircleButton
                 icon={Plus}

@@ -9,7 +9,7 @@ import { formatCount } from '../utils/format';
 
 export function FavouritesScreen() {
   const favouriteCount = useFavouriteCount();
-  const subtitle = favouriteCount === undefined ? ' ' : formatCount(favouriteCount, 'post');
+  const subtitle = favouriteCount === undefined ? null : formatCount(favouriteCount, 'post');
   return (
     <ScreenLayout header={<ScreenHeader variant="tab" title="Favourites" subtitle={subtitle} />}>
       <PostList

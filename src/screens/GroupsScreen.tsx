@@ -33,7 +33,7 @@ export function GroupsScreen() {
         <ScreenHeader
           variant="tab"
           title="Groups"
-          subtitle={quota ? formatGroupCount(quota) : ' '}
+          subtitle={quota && formatGroupCount(quota)}
           actions={
             <CircleButton
               icon={Plus}

@@ -1,7 +1,6 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
-import { CardsIllustration } from '../components/CardsIllustration';
+import launchIcon from '../assets/launchIcon.png';
 import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
 
 /** Continues the native launch screen while the library opens. */
@@ -9,13 +8,19 @@ export function LaunchScreen() {
   const styles = useThemedStyles(themedStyles);
   return (
     <View accessible role="progressbar" aria-label="Opening Stillpost" style={styles.screen}>
-      <CardsIllustration icon={Bookmark} />
+      <Image source={launchIcon} fadeDuration={0} style={styles.icon} />
     </View>
   );
 }
 
 const themedStyles = defineThemedStyles(colors =>
   StyleSheet.create({
-    screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+    screen: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.background,
+    },
+    icon: { width: 112, height: 112 },
   }),
 );

@@ -18,7 +18,15 @@ export function SettingsScreen() {
   const settings = useSettings();
   const entitlement = useEntitlement();
   return (
-    <ScreenLayout header={<ScreenHeader variant="tab" title="Settings" />}>
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          variant="tab"
+          title="Settings"
+          subtitle={entitlement && (entitlement.isPro ? 'Pro plan' : 'Free plan')}
+        />
+      }
+    >
       {settings && entitlement && (
         <ScrollContent>
           <PlanCard isPro={entitlement.isPro} />

@@ -28,8 +28,9 @@ export function StorageScreen({ route }: ScreenProps<'Storage'>) {
   const totals = useStorageTotals();
   const postCount = useQuota('posts')?.usedCount;
   const matches = useCleanupMatches(filter);
-  // A post that the current filter hides must never stay selected.
-  const selectionScope = JSON.stringify([filter, cleanupTime]);
+  // A post that the current filter hides must never stay selected, even if it was selected
+  // while the rows of the previous filter were still showing.
+  const selectionScope = JSON.stringify([filter, matches.itemsKey, cleanupTime]);
   const { selectedIds, toggleSelection, replaceSelection } = useSelection(selectionScope);
 
   function renderContent() {

@@ -8,6 +8,7 @@ export const CONTROL_SIZE = { chip: 36, avatar: 42, touchTarget: 44, field: 48, 
 export const CENTERED_COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const ANIMATION_DURATION_MS = 200;
+export const TIMING = { duration: ANIMATION_DURATION_MS };
 
 export const TEXT_VARIANTS = {
   headline: { fontSize: 28, lineHeight: 34, fontWeight: '800' },

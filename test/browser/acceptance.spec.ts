@@ -1,5 +1,6 @@
 import {
   choosePostAction,
+  launchWithPosts,
   openPost,
   openSample,
   openStorage,
@@ -141,7 +142,7 @@ test('acceptance 6: a matching full text replaces a partial text and clears its 
 });
 
 test('acceptance 6: a text that does not match is rejected', async ({ page, phone }) => {
-  await phone.launch({ library: 'empty', savedLinks: [UNSAVED_POSTS.partial.record.sourceUrl] });
+  await launchWithPosts(phone, UNSAVED_POSTS.partial);
   await openPost(page, 'Partial');
 
   await pressButton(page, 'Paste full text');
@@ -191,10 +192,7 @@ test('acceptance 8: "Delete media only" keeps the text and memo and frees the by
 
 test('acceptance 9: a search finds a post by its memo', async ({ page, phone }) => {
   const { plainText, onePhoto } = UNSAVED_POSTS;
-  await phone.launch({
-    library: 'empty',
-    savedLinks: [plainText.record.sourceUrl, onePhoto.record.sourceUrl],
-  });
+  await launchWithPosts(phone, plainText, onePhoto);
   await openSample(page, plainText);
   await page.getByLabel('Memo').fill('recipe idea');
   await pressButton(page, 'Back');
@@ -219,10 +217,7 @@ test('acceptance 11: "not viewed for 180 days" lists only the posts last viewed 
   phone,
 }) => {
   const { plainText, onePhoto } = UNSAVED_POSTS;
-  await phone.launch({
-    library: 'empty',
-    savedLinks: [plainText.record.sourceUrl, onePhoto.record.sourceUrl],
-  });
+  await launchWithPosts(phone, plainText, onePhoto);
   await openSample(page, onePhoto);
   await pressButton(page, 'Back');
   await phone.agePosts(200);

@@ -1,5 +1,6 @@
 import {
   dismissSheet,
+  launchWithPosts,
   openSample,
   openTab,
   pressButton,
@@ -47,7 +48,7 @@ test.describe('Add by URL', () => {
   });
 
   test('offers "Open existing" for a duplicate', async ({ page, phone }) => {
-    await phone.launch({ library: 'empty', savedLinks: [onePhoto.record.sourceUrl] });
+    await launchWithPosts(phone, onePhoto);
 
     await submitSample(page, onePhoto);
     await pressButton(page, 'Open existing');
@@ -76,6 +77,19 @@ test.describe('Add by URL', () => {
 
     await expect(page.getByLabel('Post link')).toHaveValue(video.record.sourceUrl);
     expect(await phone.listFileNames()).toEqual([]);
+  });
+
+  test('is not cancelled by a double tap on "Save post"', async ({ page, phone }) => {
+    await phone.launch({
+      library: 'empty',
+      device: { pausePoints: ['fetch'], clipboardText: onePhoto.record.sourceUrl },
+    });
+    await pressButton(page, 'Add a post');
+
+    await getButton(page, 'Save post').dblclick({ delay: 30 });
+    await phone.resume();
+
+    await expect(getPostBody(page)).toBeVisible();
   });
 
   test('offers "Save without video" after a failed video transfer', async ({ page, phone }) => {
@@ -165,7 +179,7 @@ test.describe('Retry full copy', () => {
   });
 
   test('says so when X still provides only the text', async ({ page, phone }) => {
-    await phone.launch({ library: 'empty', savedLinks: [alwaysTextOnly.record.sourceUrl] });
+    await launchWithPosts(phone, alwaysTextOnly);
     await openSample(page, alwaysTextOnly);
 
     await pressButton(page, 'Retry full copy');

@@ -37,6 +37,14 @@ test('a shared video over the auto limit is not saved, and "Retry video" fetches
   await expect(getButton(page, 'Play video')).toBeVisible();
 });
 
+test('a share says so when the library cannot be opened', async ({ phone }) => {
+  await phone.launch({ library: 'empty', device: { databaseFault: 'newer' } });
+
+  await phone.share(link);
+
+  await expect(phone.shareExtension).toContainText('Open Stillpost to see why.');
+});
+
 test('cancelling a share closes the card and leaves no file', async ({ page, phone }) => {
   await phone.launch({ library: 'empty', device: { pausePoints: ['videoDownload'] } });
   await phone.share(video.record.sourceUrl);

@@ -7,9 +7,8 @@ import {
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ANIMATION_DURATION_MS } from '../../theme/tokens';
+import { TIMING } from '../../theme/tokens';
 
-const TIMING = { duration: ANIMATION_DURATION_MS };
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const CLOSE_DISTANCE = 120;

@@ -58,7 +58,9 @@ export function GroupNameSheet({
   }
 
   function submitName() {
-    mutation.mutate(undefined, { onSuccess: () => navigation.goBack(), onError: handleError });
+    if (!mutation.isPending) {
+      mutation.mutate(undefined, { onSuccess: () => navigation.goBack(), onError: handleError });
+    }
   }
 
   return (

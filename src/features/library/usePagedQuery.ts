@@ -18,6 +18,8 @@ export interface PagedItems<Item> {
   items: Item[] | undefined;
   /** Identifies the query that `items` came from. It changes when another key's result arrives. */
   itemsKey: string;
+  /** True while `items` still belongs to the previous key. */
+  isOutdated: boolean;
   loadNextPage: () => void;
 }
 
@@ -61,6 +63,7 @@ export function usePagedQuery<Item>(
   return {
     items: useMemo(() => data?.pages.flat(), [data]),
     itemsKey,
+    isOutdated: isPlaceholderData,
     loadNextPage: () => setIsNextPageRequested(true),
   };
 }

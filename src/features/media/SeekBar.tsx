@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 
 import { CONTROL_SIZE, CORNER } from '../../theme/tokens';
 import { defineThemedStyles, useThemedStyles } from '../../theme/useThemedStyles';
@@ -19,7 +20,7 @@ export function SeekBar({ fraction, onSeek }: SeekBarProps) {
   const [width, setWidth] = useState(1);
   const percent = Math.min(fraction, 1) * 100;
 
-  const seekToFraction = (target: number) => onSeek(Math.min(Math.max(target, 0), 1));
+  const seekToFraction = (target: number) => onSeek(clamp(target, 0, 1));
   const seekToTouch = (event: { x: number }) => seekToFraction(event.x / width);
   const dragGesture = usePanGesture({
     runOnJS: true,

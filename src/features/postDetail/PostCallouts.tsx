@@ -79,13 +79,15 @@ export function UnsavedVideoRow({ post }: { post: Post }) {
       <ThemedText variant="caption" color="onSurfaceVariant" style={styles.reason}>
         {SKIP_REASON_MESSAGES[skipReason]}
       </ThemedText>
-      <Button
-        label="Retry video"
-        icon={Download}
-        variant="tonal"
-        isCompact
-        onPress={() => navigation.navigate('RetryVideo', { postId: post.id })}
-      />
+      {skipReason !== 'noVariant' && (
+        <Button
+          label="Retry video"
+          icon={Download}
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('RetryVideo', { postId: post.id })}
+        />
+      )}
     </Row>
   );
 }

@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { PressableArea } from '../../components/PressableArea';
-import { getAspectRatio, type MediaItem, type Post } from '../../domain/post';
+import { getAspectRatio, listVisibleMedia, type MediaItem, type Post } from '../../domain/post';
 import { MediaGrid } from '../media/MediaGrid';
 import { MediaTile } from '../media/MediaTile';
 import { VideoView } from '../media/VideoView';
@@ -31,12 +32,12 @@ function groupIntoBlocks(media: MediaItem[]): MediaBlock[] {
 function getBlockAspectRatio(block: MediaBlock): number {
   return block.length > 1
     ? GRID_ASPECT_RATIO
-    : Math.min(Math.max(getAspectRatio(block[0]), MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    : clamp(getAspectRatio(block[0]), MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }
 
 export function PostMedia({ post }: { post: Post }) {
   const navigation = useNavigation();
-  const media = post.media.filter(item => item.state !== 'removed');
+  const media = listVisibleMedia(post);
   const [activeVideoId, setActiveVideoId] = useState(media.find(item => item.isGif)?.id);
 
   // Losing focus unmounts the player, which also releases its file before a deletion.

@@ -5,6 +5,7 @@ import type { Notice } from '../../components/Callout';
 import { MAX_FULL_TEXT_LENGTH } from '../../domain/limits';
 import { matchesPartialText } from '../../domain/partialText';
 import { countCodePoints, exceedsCodePoints } from '../../utils/codePoints';
+import { collapseWhitespace } from '../../utils/collapseWhitespace';
 import { formatCount, formatNumber } from '../../utils/format';
 
 const OPENING_LENGTH = 60;
@@ -24,7 +25,7 @@ export function checkFullText(fetchedText: string, input: string): Notice | null
     };
   }
   if (!matchesPartialText(fetchedText, text)) {
-    const opening = Array.from(fetchedText.replace(/\s+/g, ' ')).slice(0, OPENING_LENGTH).join('');
+    const opening = Array.from(collapseWhitespace(fetchedText)).slice(0, OPENING_LENGTH).join('');
     return {
       tone: 'error',
       icon: CircleAlert,

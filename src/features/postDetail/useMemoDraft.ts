@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { setMemo } from '../../database/postEdits';
@@ -11,13 +12,15 @@ const AUTOSAVE_DELAY_MS = 500;
 
 /** The memo as typed. It is saved after a pause in typing, on leaving and on backgrounding. */
 export function useMemoDraft(post: Post) {
-  const [draft, setDraft] = useState(post.memo);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const draft = typedText ?? post.memo;
   const mutation = useLibraryMutation(({ database }, memo: string) =>
     setMemo(database, post.id, memo),
   );
   const length = countCodePoints(draft);
   const isTooLong = length > MAX_MEMO_LENGTH;
-  const isSubmitted = draft === (mutation.variables ?? post.memo) && !mutation.isError;
+  const isSubmitted = typedText === null || (typedText === mutation.variables && !mutation.isError);
+  const isSaved = isSubmitted && mutation.isSuccess;
 
   function saveDraft() {
     if (!isSubmitted && !isTooLong) {
@@ -33,13 +36,23 @@ export function useMemoDraft(post: Post) {
   useEffect(() => () => saveLatestDraft(), []);
   useAppStateListener(saveDraft);
 
+  // A screen above this one can show the same post, so a covered editor follows the stored memo.
+  const isFocused = useIsFocused();
+  const { reset: resetMutation } = mutation;
+  useEffect(() => {
+    if (!isFocused && isSaved) {
+      setTypedText(null);
+      resetMutation();
+    }
+  }, [isFocused, isSaved, resetMutation]);
+
   return {
     draft,
-    setDraft,
+    setDraft: setTypedText,
     saveDraft,
     length,
     isTooLong,
     hasFailed: mutation.isError,
-    isSaved: isSubmitted && mutation.isSuccess,
+    isSaved,
   };
 }

@@ -40,8 +40,13 @@ export function AuthorLine({ author, detail, searchTerms, avatarSize, children }
             style={styles.handle}
           />
           {detail !== undefined && (
-            <ThemedText variant="caption" color="onSurfaceVariant">
-              {` · ${detail}`}
+            <ThemedText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              style={styles.detail}
+            >
+              {`\u00A0· ${detail}`}
             </ThemedText>
           )}
         </Row>
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
   names: { alignItems: 'flex-start' },
   truncated: { maxWidth: '100%' },
   handle: { flexShrink: 1 },
+  detail: { flexShrink: 0, maxWidth: '70%' },
 });

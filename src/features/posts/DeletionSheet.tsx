@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDeletionSize } from './postQueries';
@@ -7,6 +6,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useShowSnackbar } from '../../components/Snackbar';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { BATCH_SIZE } from '../../database/sql';
 import { deleteMedia, deletePosts } from '../../mediaFiles/deletion';
 import type { DeletionTarget } from '../../navigation/routes';
@@ -45,7 +45,6 @@ function getDeletionTexts(target: DeletionTarget, postCount: number, freedBytes:
 
 /** Confirms a deletion with its count and the space it frees, then runs it. */
 export function DeletionSheet({ postIds, target, onDeleted }: DeletionSheetProps) {
-  const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const size = useDeletionSize(postIds);
   const [processedCount, setProcessedCount] = useState(0);
@@ -54,6 +53,10 @@ export function DeletionSheet({ postIds, target, onDeleted }: DeletionSheetProps
     services => deleteTarget(services, postIds, setProcessedCount),
     { hasInlineError: true },
   );
+  const progress = `${formatNumber(processedCount)} of ${formatNumber(postIds.length)}`;
+  const showsProgress = deletion.isPending && postIds.length > BATCH_SIZE;
+  const isPartlyDone = deletion.isError && processedCount > 0;
+  useAnnouncement(showsProgress ? `Deleted ${progress}` : null);
   if (size === undefined) {
     return null;
   }
@@ -71,17 +74,22 @@ export function DeletionSheet({ postIds, target, onDeleted }: DeletionSheetProps
       {...texts}
       isBusy={deletion.isPending}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: handleDeleted })}
-      onCancel={navigation.goBack}
+      onCancel={isPartlyDone ? onDeleted : undefined}
     >
-      {deletion.isPending && postIds.length > BATCH_SIZE && (
+      {showsProgress && (
         <>
           <ProgressBar label="Deleting" fraction={processedCount / postIds.length} />
           <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
-            {`${formatNumber(processedCount)} of ${formatNumber(postIds.length)}`}
+            {progress}
           </ThemedText>
         </>
       )}
-      {deletion.isError && <Callout {...getWriteErrorNotice(deletion.error)} />}
+      {deletion.isError && (
+        <Callout
+          {...getWriteErrorNotice(deletion.error)}
+          title={isPartlyDone ? `Only ${progress} were deleted.` : 'Nothing was deleted.'}
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -6,7 +6,7 @@ import { usePosts } from './postQueries';
 import { getPreviewText } from './postText';
 import { ThemedText } from '../../components/ThemedText';
 import type { PostFilter } from '../../database/postLists';
-import type { PostSummary } from '../../domain/post';
+import { listVisibleMedia, type PostSummary } from '../../domain/post';
 import { PagedList } from '../library/PagedList';
 import { MediaGrid } from '../media/MediaGrid';
 import { MediaTile } from '../media/MediaTile';
@@ -17,7 +17,7 @@ interface PostRowProps {
 }
 
 const PostRow = memo(function PostRowContent({ post, onRemove }: PostRowProps) {
-  const media = post.media.filter(item => item.state !== 'removed');
+  const media = listVisibleMedia(post);
   const hasText = post.text !== '';
   return (
     <PostCard post={post} onRemove={onRemove}>

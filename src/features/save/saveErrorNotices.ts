@@ -49,7 +49,7 @@ export const SAVE_ERROR_NOTICES: Record<SaveErrorKind, ErrorNotice> = {
   QuotaFull: createNotice(
     Layers,
     'Your library is full.',
-    'Delete a post or raise your limit to save this one.',
+    'Delete a post to make room for this one.',
     'warning',
   ),
   Offline: createNotice(
@@ -65,16 +65,12 @@ export const SAVE_ERROR_NOTICES: Record<SaveErrorKind, ErrorNotice> = {
     'warning',
   ),
   Cancelled: createNotice(Ban, 'Cancelled.', 'Nothing was added.', 'neutral'),
-  Private: createNotice(
-    Lock,
-    'This account is private.',
-    "Its posts can't be saved. Nothing was added.",
-  ),
-  Deleted: createNotice(Trash, 'This post was deleted.', 'X no longer has it. Nothing was added.'),
+  Private: createNotice(Lock, 'This account is private.', "Its posts can't be saved."),
+  Deleted: createNotice(Trash, 'This post was deleted from X.', "It can't be fetched any more."),
   NotFound: createNotice(
     SearchX,
     "X can't find this post.",
-    'Check that the link is complete. Nothing was added.',
+    'It may have been removed, or its link is incomplete.',
   ),
   Unavailable: createNotice(
     EyeOff,
@@ -92,30 +88,22 @@ export const SAVE_ERROR_NOTICES: Record<SaveErrorKind, ErrorNotice> = {
     "X's answer couldn't be read.",
     'If this Wi-Fi needs a sign-in, do that first. Otherwise try again later.',
   ),
-  MediaUnavailable: createNotice(
-    ImageOff,
-    "X didn't send this post's media.",
-    'Nothing was added. Try again later.',
-  ),
+  MediaUnavailable: createNotice(ImageOff, "X didn't send this post's media.", 'Try again later.'),
   FileTooLarge: createNotice(
     ImageOff,
     'A photo in this post is too large.',
-    `The limit is ${formatBytes(MAX_IMAGE_BYTES)} for one photo. Nothing was added.`,
+    `The limit is ${formatBytes(MAX_IMAGE_BYTES)} for one photo.`,
   ),
   DiskFull: createNotice(
     HardDrive,
     'This phone is out of space.',
-    'Free some space and try again. Nothing was added.',
+    'Free some space and try again.',
   ),
-  StorageFailure: createNotice(
-    HardDrive,
-    "Stillpost couldn't write to this phone.",
-    'Nothing was added. Try again.',
-  ),
+  StorageFailure: createNotice(HardDrive, "Stillpost couldn't write to this phone.", 'Try again.'),
   StillTextOnly: createNotice(
     Ban,
     'X still provides only the text.',
-    'Your copy is unchanged. Try again later.',
+    'Try again later.',
     'warning',
   ),
   PostChanged: createNotice(
@@ -126,14 +114,36 @@ export const SAVE_ERROR_NOTICES: Record<SaveErrorKind, ErrorNotice> = {
 };
 
 const VIDEO_FAILURE_MESSAGES: Partial<Record<SaveErrorKind, string>> = {
-  Offline: 'The connection was lost. Nothing was added.',
-  Timeout: 'The download stalled. Nothing was added.',
-  MediaUnavailable: "X didn't send the file. Nothing was added.",
+  Offline: 'The connection was lost.',
+  Timeout: 'The download stalled.',
+  MediaUnavailable: "X didn't send the file.",
 };
 
-export function getSaveErrorNotice({ kind, details }: SaveError): ErrorNotice {
+function describeError({ kind, details }: SaveError): ErrorNotice {
   const videoMessage = details.isVideoFailure ? VIDEO_FAILURE_MESSAGES[kind] : undefined;
   return videoMessage === undefined
     ? SAVE_ERROR_NOTICES[kind]
     : createNotice(VideoOff, "The video didn't download.", videoMessage);
+}
+
+export function isLinkError({ kind }: SaveError): boolean {
+  return kind === 'InvalidUrl' || kind === 'LinkTextTooLong';
+}
+
+export function getSaveErrorNotice(error: SaveError): ErrorNotice {
+  const notice = describeError(error);
+  const hasStarted = notice.tone === 'error' && !isLinkError(error);
+  return hasStarted ? { ...notice, message: `${notice.message} Nothing was added.` } : notice;
+}
+
+export function getRetryErrorNotice(error: SaveError): ErrorNotice {
+  const notice = describeError(error);
+  return error.kind === 'PostChanged'
+    ? notice
+    : { ...notice, message: `${notice.message} Your copy is unchanged.` };
+}
+
+/** True when another attempt would fail in the same way. */
+export function isPermanentError({ kind }: SaveError): boolean {
+  return ['PostChanged', 'Duplicate', 'Deleted', 'FileTooLarge'].includes(kind);
 }

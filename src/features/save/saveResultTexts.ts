@@ -7,7 +7,7 @@ export const SKIP_REASON_MESSAGES: Record<VideoSkipReason, string> = {
   overCap: `This video is over the ${formatBytes(MAX_VIDEO_BYTES)} limit.`,
   overFreeSpace: "There isn't enough free space for this video.",
   noVariant: 'X offers no file for this video.',
-  notSelected: 'No quality was chosen for this video.',
+  notSelected: 'This video was skipped.',
 };
 
 /** Returns why the post's first unsaved video was not saved. */

@@ -6,7 +6,8 @@ export function useIsOnline(): boolean {
   const { networkMonitor } = useServices();
   const [isOnline, setIsOnline] = useState(true);
   useEffect(() => {
-    networkMonitor.isOnline().then(setIsOnline);
+    // An unknown state counts as online: a save then fails with its own message.
+    networkMonitor.isOnline().then(setIsOnline, () => setIsOnline(true));
     return networkMonitor.subscribe(setIsOnline);
   }, [networkMonitor]);
   return isOnline;

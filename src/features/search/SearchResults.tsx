@@ -4,14 +4,21 @@ import { memo } from 'react';
 import { SearchResultRow } from './SearchResultRow';
 import { useSearchResults } from './useSearch';
 import { EmptyListView } from '../../components/EmptyListView';
+import { SKELETON_DELAY_MS, SkeletonList } from '../../components/SkeletonList';
+import { useHasLasted } from '../../components/useHasLasted';
 import type { PostFilter } from '../../database/postLists';
 import { PagedList } from '../library/PagedList';
 
 /** Memoised, so that a keystroke re-renders the field and not the list. */
 export const SearchResults = memo(function SearchResultsContent(filter: PostFilter) {
+  const results = useSearchResults(filter);
+  // The previous results bridge a quick search, so that the list does not flash on each keystroke.
+  if (useHasLasted(SKELETON_DELAY_MS, results.isOutdated)) {
+    return <SkeletonList />;
+  }
   return (
     <PagedList
-      pages={useSearchResults(filter)}
+      pages={results}
       renderItem={result => <SearchResultRow result={result} />}
       estimatedItemHeight={180}
       emptyView={

@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { MenuRow } from '../../components/MenuRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Surface } from '../../components/Surface';
+import { sumStorageTotals } from '../../database/storageUsage';
 import { formatBytes } from '../../utils/format';
 import { useStorageTotals } from '../storage/storageQueries';
 
@@ -41,9 +42,7 @@ export function MediaSettingsCard({ autoVideoLimitMb }: { autoVideoLimitMb: numb
       <MenuRow
         icon={HardDrive}
         title="Storage"
-        subtitle={
-          totals && `${formatBytes(totals.imageBytes + totals.videoBytes)} of images and videos`
-        }
+        subtitle={totals && `${formatBytes(sumStorageTotals(totals))} of images and videos`}
         hasChevron
         onPress={() => navigation.navigate('Storage')}
       />

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ShareCardContent } from './ShareCardContent';
@@ -23,6 +23,8 @@ function getCloseDelayMs(state: ShareState): number | null {
       return null;
     case 'saved':
       return isCompleteCopy(state.post) ? CONFIRMATION_DURATION_MS : MESSAGE_DURATION_MS;
+    case 'libraryUnavailable':
+      return MESSAGE_DURATION_MS;
     case 'failed':
       // A cancelled save has deleted its files by now, so the extension's process may end.
       return state.error.kind === 'Cancelled' ? 0 : MESSAGE_DURATION_MS;
@@ -52,29 +54,32 @@ export function ShareCard({ services, session }: ShareCardProps) {
   }, [closeDelayMs, session]);
 
   return (
-    <Pressable
-      accessible={false}
-      onPress={isFinished ? closeCard : undefined}
-      style={[styles.scrim, { paddingBottom: insets.bottom + SPACE[12] }]}
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scrim}
+      contentContainerStyle={styles.content}
     >
-      <Surface role="dialog" aria-label="Save to Stillpost" style={styles.card}>
-        <ShareCardContent state={state} onCancel={cancelSave} />
-        {closeDelayMs === MESSAGE_DURATION_MS && (
-          <Button label="Close" variant="neutral" isCompact onPress={closeCard} />
-        )}
-      </Surface>
-    </Pressable>
+      <Pressable
+        accessible={false}
+        onPress={isFinished ? closeCard : undefined}
+        style={[styles.area, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACE[12] }]}
+      >
+        <Surface role="dialog" aria-label="Save to Stillpost" style={styles.card}>
+          <ShareCardContent state={state} onCancel={cancelSave} />
+          {closeDelayMs === MESSAGE_DURATION_MS && (
+            <Button label="Close" variant="neutral" isCompact onPress={closeCard} />
+          )}
+        </Surface>
+      </Pressable>
+    </ScrollView>
   );
 }
 
 const themedStyles = defineThemedStyles(colors =>
   StyleSheet.create({
-    scrim: {
-      flex: 1,
-      justifyContent: 'flex-end',
-      paddingHorizontal: SPACE[12],
-      backgroundColor: colors.scrim,
-    },
+    scrim: { backgroundColor: colors.scrim },
+    content: { flexGrow: 1 },
+    area: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACE[12] },
     card: {
       ...CENTERED_COLUMN,
       gap: SPACE[16],

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { ShareState } from './useShareSave';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import type { Notice } from '../../components/Callout';
 import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Stack';
 import { Surface } from '../../components/Surface';
@@ -21,6 +23,13 @@ import { describeIncompleteCopy } from '../save/saveResultTexts';
 import { SaveStepList } from '../save/SaveStepList';
 import { listSaveSteps } from '../save/saveSteps';
 import { formatQuota } from '../upgrade/formatQuota';
+
+const LIBRARY_NOTICE: Notice = {
+  tone: 'error',
+  icon: TriangleAlert,
+  title: "Your library couldn't be opened.",
+  message: 'Open Stillpost to see why. Nothing was added.',
+};
 
 interface CardHeaderProps {
   icon: LucideIcon;
@@ -94,7 +103,8 @@ export function ShareCardContent({ state, onCancel }: ShareCardContentProps) {
   if (state.status === 'saved') {
     return <SavedContent post={state.post} quota={state.quota} />;
   }
-  const { icon, tone, title, message } = getSaveErrorNotice(state.error);
+  const { icon, tone, title, message } =
+    state.status === 'failed' ? getSaveErrorNotice(state.error) : LIBRARY_NOTICE;
   return (
     <>
       <CardHeader icon={icon} tone={tone} title={title.replace(/\.$/, '')} />

@@ -5,7 +5,7 @@ import type { Post } from '../../domain/post';
 import type { Quota } from '../../domain/quota';
 import { type SaveError, toSaveError } from '../../domain/saveError';
 import { openLibrary } from '../../mediaFiles/openLibrary';
-import type { SaveProgress } from '../../save/saveOptions';
+import { type SaveProgress, skipVideo } from '../../save/saveOptions';
 import { savePost } from '../../save/savePost';
 import type { ShareSession } from '../../services/device';
 import type { SaveServices } from '../../services/services';
@@ -13,7 +13,8 @@ import type { SaveServices } from '../../services/services';
 export type ShareState =
   | { status: 'saving'; progress: SaveProgress | null }
   | { status: 'saved'; post: Post; quota: Quota | null }
-  | { status: 'failed'; error: SaveError };
+  | { status: 'failed'; error: SaveError }
+  | { status: 'libraryUnavailable' };
 
 async function saveSharedPost(
   services: SaveServices,
@@ -22,13 +23,19 @@ async function saveSharedPost(
   onProgress: (progress: SaveProgress) => void,
 ): Promise<ShareState> {
   try {
-    const linkText = await session.getSharedText();
     await openLibrary(services);
+  } catch {
+    // The app's start-up screen names the cause.
+    return { status: 'libraryUnavailable' };
+  }
+  try {
+    // An unreadable share is reported as one without a link.
+    const linkText = await session.getSharedText().catch(() => '');
     // The card never prompts: a video that needs a choice is left for "Retry video".
     const post = await savePost(services, linkText, {
       signal,
       onProgress,
-      chooseVideoVariant: async () => null,
+      chooseVideoVariant: skipVideo,
     });
     // The post is committed, so a failure to count only hides the counter.
     const quota = await getPostQuota(services.database).catch(() => null);

@@ -10,8 +10,8 @@ import { formatBytes, formatNumber } from '../../utils/format';
 
 export function CleanupActions({ postIds }: { postIds: string[] }) {
   const navigation = useNavigation();
-  const mediaBytes = useMediaBytes(postIds) ?? 0;
-  const size = mediaBytes > 0 ? ` · ${formatBytes(mediaBytes)} of media` : '';
+  const mediaBytes = useMediaBytes(postIds);
+  const size = mediaBytes ? ` · ${formatBytes(mediaBytes)} of media` : '';
   const selection = `${formatNumber(postIds.length)} selected`;
   useAnnouncement(selection);
   return (
@@ -20,14 +20,16 @@ export function CleanupActions({ postIds }: { postIds: string[] }) {
         {`${selection}${size}`}
       </ThemedText>
       <Row wraps>
-        <Button
-          label="Delete media only"
-          variant="tonal"
-          isCompact
-          isDisabled={mediaBytes === 0}
-          onPress={() => navigation.navigate('CleanUp', { postIds, target: 'media' })}
-          style={styles.button}
-        />
+        {mediaBytes !== 0 && (
+          <Button
+            label="Delete media only"
+            variant="tonal"
+            isCompact
+
+            onPress={() => navigation.navigate('CleanUp', { postIds, target: 'media' })}
+            style={styles.button}
+          />
+        )}
         <Button
           label="Delete posts"
           variant="destructive"

@@ -4,7 +4,7 @@ import { useFreeBytes } from './storageQueries';
 import { Row } from '../../components/Stack';
 import { Surface } from '../../components/Surface';
 import { ThemedText } from '../../components/ThemedText';
-import type { StorageTotals } from '../../database/storageUsage';
+import { type StorageTotals, sumStorageTotals } from '../../database/storageUsage';
 import { useAppearance } from '../../theme/appearance';
 import { CORNER } from '../../theme/tokens';
 import { formatBytes } from '../../utils/format';
@@ -12,7 +12,7 @@ import { formatBytes } from '../../utils/format';
 export function StorageTotalsCard({ totals }: { totals: StorageTotals }) {
   const { colors } = useAppearance();
   const freeBytes = useFreeBytes();
-  const totalBytes = totals.videoBytes + totals.imageBytes;
+  const totalBytes = sumStorageTotals(totals);
   const parts = [
     { label: 'Videos', bytes: totals.videoBytes, backgroundColor: colors.primary },
     { label: 'Images', bytes: totals.imageBytes, backgroundColor: colors.chartSecondary },
@@ -21,7 +21,7 @@ export function StorageTotalsCard({ totals }: { totals: StorageTotals }) {
     <Surface testID="storage-totals">
       <Row isSpaced wraps style={styles.figures}>
         <ThemedText variant="headline">{formatBytes(totalBytes)}</ThemedText>
-        {freeBytes !== undefined && (
+        {typeof freeBytes === 'number' && (
           <ThemedText
             variant="caption"
             color="onSurfaceVariant"

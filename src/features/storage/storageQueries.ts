@@ -13,9 +13,10 @@ export function useStorageTotals() {
   return useLibraryQuery(['storageTotals'], getStorageTotals);
 }
 
+/** Null when the system cannot tell, which only hides the figure. */
 export function useFreeBytes() {
   const { fileStore } = useServices();
-  return useLibraryQuery(['freeBytes'], () => fileStore.getFreeBytes());
+  return useLibraryQuery(['freeBytes'], () => fileStore.getFreeBytes().catch(() => null));
 }
 
 export function useCleanupSummary(filter: CleanupFilter) {

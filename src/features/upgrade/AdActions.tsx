@@ -62,7 +62,7 @@ export function AdActions({ rewardedAds, canEarnReward }: AdActionsProps) {
       <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
         {canEarnReward
           ? `Ads can raise your limit to ${MAX_FREE_POST_LIMIT} posts.`
-          : `You've reached ${MAX_FREE_POST_LIMIT} posts, the most that ads can give.`}
+          : `Your limit is ${MAX_FREE_POST_LIMIT} posts, the most that ads can give.`}
       </ThemedText>
     </>
   );

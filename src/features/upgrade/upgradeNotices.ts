@@ -29,7 +29,7 @@ export const FULL_QUOTA_NOTICES: Record<QuotaName, Notice> = {
     tone: 'warning',
     icon: Folder,
     title: "You've used all your groups.",
-    message: 'Delete a group or get Pro to create another.',
+    message: 'Delete a group to make room for this one.',
   },
 };
 

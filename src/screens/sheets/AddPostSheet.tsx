@@ -8,7 +8,11 @@ import { useShowSnackbar } from '../../components/Snackbar';
 import type { Post } from '../../domain/post';
 import { hasErrorKind } from '../../domain/saveError';
 import { RunningSaveSheet } from '../../features/save/RunningSaveSheet';
-import { getSaveErrorNotice, SAVE_ERROR_NOTICES } from '../../features/save/saveErrorNotices';
+import {
+  getSaveErrorNotice,
+  isLinkError,
+  SAVE_ERROR_NOTICES,
+} from '../../features/save/saveErrorNotices';
 import { getSavedMessage } from '../../features/save/saveResultTexts';
 import { useIsOnline } from '../../features/save/useIsOnline';
 import { useLinkText } from '../../features/save/useLinkText';
@@ -105,7 +109,7 @@ export function AddPostSheet({ navigation }: ScreenProps<'AddPost'>) {
         autoCorrect={false}
         returnKeyType="go"
         value={linkText}
-        hasError={error?.kind === 'InvalidUrl' || error?.kind === 'LinkTextTooLong'}
+        hasError={error !== null && isLinkError(error)}
         onChangeText={text => {
           setLinkText(text);
           task.clearError();

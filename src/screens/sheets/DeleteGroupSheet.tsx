@@ -27,7 +27,6 @@ export function DeleteGroupSheet({ navigation, route }: ScreenProps<'DeleteGroup
       confirmLabel="Delete group"
       isBusy={deletion.isPending}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: () => navigation.popToTop() })}
-      onCancel={() => navigation.goBack()}
     >
       {deletion.isError && <Callout {...getWriteErrorNotice(deletion.error)} />}
     </ConfirmSheet>

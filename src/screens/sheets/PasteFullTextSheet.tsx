@@ -38,10 +38,16 @@ export function PasteFullTextSheet({ navigation, route }: ScreenProps<'PasteFull
     hasInlineError: true,
   });
 
+  function changeText(newText: string) {
+    setText(newText);
+    save.reset();
+  }
+
   async function pasteFromClipboard() {
-    const clipboardText = await clipboard.readText();
+    // An unreadable clipboard gets the same advice as an empty one.
+    const clipboardText = await clipboard.readText().catch(() => '');
     setIsClipboardEmpty(clipboardText === '');
-    setText(clipboardText || text);
+    changeText(clipboardText || text);
   }
 
   function handleSaved() {
@@ -69,21 +75,25 @@ export function PasteFullTextSheet({ navigation, route }: ScreenProps<'PasteFull
       subtitle="It needs to begin with the text you already saved."
       onDismissRequest={check === null ? undefined : () => setIsConfirmingDiscard(true)}
       footer={
-        <Row wraps>
-          <Button
-            label="Paste"
-            icon={ClipboardPaste}
-            variant="neutral"
-            onPress={pasteFromClipboard}
-          />
-          <Button
-            label="Save full text"
-            isDisabled={check?.tone !== 'success'}
-            isBusy={save.isPending}
-            onPress={() => save.mutate(undefined, { onSuccess: handleSaved })}
-            style={styles.saveButton}
-          />
-        </Row>
+        <>
+          {notice && <Callout {...notice} />}
+          <Row wraps>
+            <Button
+              label="Paste"
+              icon={ClipboardPaste}
+              variant="neutral"
+              onPress={pasteFromClipboard}
+              style={styles.pasteButton}
+            />
+            <Button
+              label="Save full text"
+              isDisabled={check?.tone !== 'success'}
+              isBusy={save.isPending}
+              onPress={() => save.mutate(undefined, { onSuccess: handleSaved })}
+              style={styles.saveButton}
+            />
+          </Row>
+        </>
       }
     >
       <InputField
@@ -92,15 +102,15 @@ export function PasteFullTextSheet({ navigation, route }: ScreenProps<'PasteFull
         multiline
         value={text}
         hasError={check?.tone === 'error'}
-        onChangeText={setText}
+        onChangeText={changeText}
         style={styles.input}
       />
-      {notice && <Callout {...notice} />}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { height: 200 },
-  saveButton: { flexGrow: 1 },
+  input: { height: 176 },
+  pasteButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 4 },
 });

@@ -5,7 +5,7 @@ import type { Post } from '../../domain/post';
 import { hasErrorKind } from '../../domain/saveError';
 import { RetryErrorSheet } from '../../features/save/RetryErrorSheet';
 import { RunningSaveSheet } from '../../features/save/RunningSaveSheet';
-import { getSaveErrorNotice } from '../../features/save/saveErrorNotices';
+import { getRetryErrorNotice, isPermanentError } from '../../features/save/saveErrorNotices';
 import { getSavedMessage } from '../../features/save/saveResultTexts';
 import { useSaveTask } from '../../features/save/useSaveTask';
 import type { ScreenProps } from '../../navigation/routes';
@@ -35,8 +35,8 @@ export function RetryFullCopySheet({ navigation, route }: ScreenProps<'RetryFull
   return (
     <RetryErrorSheet
       title="Retry full copy"
-      notice={getSaveErrorNotice(task.error)}
-      onRetry={() => startRetry(false)}
+      notice={getRetryErrorNotice(task.error)}
+      onRetry={isPermanentError(task.error) ? undefined : () => startRetry(false)}
       onSaveWithoutVideo={task.error.details.isVideoFailure ? () => startRetry(true) : undefined}
     />
   );

@@ -5,7 +5,7 @@ import type { VideoSkipReason } from '../../domain/post';
 import { hasErrorKind } from '../../domain/saveError';
 import { RetryErrorSheet } from '../../features/save/RetryErrorSheet';
 import { RunningSaveSheet } from '../../features/save/RunningSaveSheet';
-import { getSaveErrorNotice } from '../../features/save/saveErrorNotices';
+import { getRetryErrorNotice, isPermanentError } from '../../features/save/saveErrorNotices';
 import { SKIP_REASON_MESSAGES } from '../../features/save/saveResultTexts';
 import { getVideoStep } from '../../features/save/saveSteps';
 import { useSaveTask } from '../../features/save/useSaveTask';
@@ -50,7 +50,11 @@ export function RetryVideoSheet({ navigation, route }: ScreenProps<'RetryVideo'>
   }
   if (task.error !== null) {
     return (
-      <RetryErrorSheet title={TITLE} notice={getSaveErrorNotice(task.error)} onRetry={startRetry} />
+      <RetryErrorSheet
+        title={TITLE}
+        notice={getRetryErrorNotice(task.error)}
+        onRetry={isPermanentError(task.error) ? undefined : startRetry}
+      />
     );
   }
   return <RunningSaveSheet title="Saving video" task={task} steps={[getVideoStep(progress)]} />;

@@ -33,13 +33,15 @@ export async function scrollList(page: Page, distance: number) {
 }
 
 /** Scrolls down until the recycling list mounts `row`. */
-export async function scrollToRow(page: Page, row: Locator) {
+async function scrollToRow(page: Page, row: Locator) {
   await expect(getPostRows(page).first()).toBeAttached();
   await expect(async () => {
-    if ((await row.count()) === 0) {
+    await waitForStableScreen(page);
+    const rowCount = await row.count();
+    if (rowCount === 0) {
       await scrollList(page, 600);
     }
-    await expect(row).toBeAttached({ timeout: 150 });
+    expect(rowCount).toBeGreaterThan(0);
   }).toPass({ intervals: [0] });
 }
 
