@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -17,16 +17,19 @@ import { defineThemedStyles, useThemedStyles } from '../theme/useThemedStyles';
 /** A sheet can replace another, and the second tap of a double tap would press its button. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+/** In landscape or with very large text, a pinned footer would leave no room for the content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 500;
+
 interface BottomSheetProps {
   title: string;
   subtitle?: string;
   /** Shown before the title. */
   leading?: ReactNode;
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content, where the window is tall enough. */
   footer?: ReactNode;
   /** When set, a drag, the scrim and Android Back call it and the sheet stays open. */
   onDismissRequest?: () => void;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** The `onDismissRequest` of a sheet that must stay open, such as during a write. */
@@ -50,6 +53,11 @@ export function BottomSheet({
   );
   useAndroidBack(dismissSheet, useIsFocused());
   const acceptsPresses = useHasLasted(DOUBLE_TAP_INTERVAL_MS);
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const footerView = footer && (
+    <View style={[styles.footer, !acceptsPresses && styles.inert]}>{footer}</View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -86,17 +94,16 @@ export function BottomSheet({
             </Row>
           </View>
         </GestureDetector>
-        {children && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={[styles.footer, !acceptsPresses && styles.inert]}>{footer}</View>}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+          {!isFooterPinned && footerView}
+        </ScrollView>
+        {isFooterPinned && footerView && <View style={styles.content}>{footerView}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -129,6 +136,6 @@ const themedStyles = defineThemedStyles(colors =>
     inert: { pointerEvents: 'none' },
     scrollView: { flexGrow: 0 },
     content: { gap: SPACE[12], paddingHorizontal: HORIZONTAL_PADDING },
-    footer: { gap: SPACE[8], paddingHorizontal: HORIZONTAL_PADDING },
+    footer: { gap: SPACE[8] },
   }),
 );

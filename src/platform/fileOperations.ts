@@ -9,7 +9,7 @@ export async function deleteIfExists(path: string): Promise<void> {
   try {
     await unlink(path);
   } catch (error) {
-    // Android reports a missing file with the same code as any other failure.
+    // Android reports a missing file with the code that it gives every failure.
     if (await exists(path)) {
       throw error;
     }

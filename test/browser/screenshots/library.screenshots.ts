@@ -41,7 +41,7 @@ test('All while loading', async ({ page, phone }) => {
 test('All with every kind of row', async ({ page, phone }) => {
   await phone.launch({ library: 'samples' });
   for (const pageNumber of [1, 2, 3, 4, 5, 6, 7, 8]) {
-    await captureState(page, `all-filled-${pageNumber}`, / · /);
+    await captureState(page, `all-filled-${pageNumber}`, /^@\w+$/);
     await scrollList(page, 560);
   }
 });
