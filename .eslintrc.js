@@ -60,7 +60,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'screenshots/', 'test-results/'],
+  ignorePatterns: ['/android/', '/ios/', '/screenshots/', '/test-results/'],
   settings: {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },

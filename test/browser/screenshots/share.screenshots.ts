@@ -12,6 +12,10 @@ const RESULTS = {
   duplicate: { sample: LIBRARY_POSTS.video },
   limitReached: { sample: UNSAVED_POSTS.onePhoto, setup: { library: 30 } },
   offline: { sample: UNSAVED_POSTS.onePhoto, setup: { device: { isOnline: false } } },
+  libraryUnavailable: {
+    sample: UNSAVED_POSTS.onePhoto,
+    setup: { device: { databaseFault: 'newer' } },
+  },
   noLink: { sample: { record: { sourceUrl: 'Have a look at this' } } },
   ...Object.fromEntries(Object.entries(FAILING_POSTS).map(([name, sample]) => [name, { sample }])),
 };
